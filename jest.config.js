@@ -1,0 +1,35 @@
+// These packages ship ES modules or untranspiled source to React Native.
+const TRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@sentry',
+  '@?expo',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{app,test}/**/*.test.tsx'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup-phone-tests.ts'],
+  };
+}
+
+/** `.test.ts` files run once on Node; `.test.tsx` files run under both phone presets. */
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{app,dev,server,test}/**/*.test.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

@@ -1,0 +1,3 @@
+import { createProgram } from './cli/create-program';
+
+void createProgram().parseAsync();

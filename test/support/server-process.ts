@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
 import { SERVER_ENVIRONMENT } from './test-server';
@@ -31,16 +30,18 @@ export async function startServerProcess(environment: Environment) {
   child.stderr.pipe(process.stderr);
   const exitCode = once(child, 'exit').then(([code]) => code);
 
-  const logReader = createInterface({ input: child.stdout });
-  const { value: firstLogLine } = await logReader[Symbol.asyncIterator]().next();
-  const baseUrl = firstLogLine?.match(/http:\/\/127\.0\.0\.1:\d+/)?.[0];
-  if (!baseUrl) throw new Error(`The server exited with code ${await exitCode} before listening`);
-  // Discard the remaining log, or a full pipe would block the server.
-  logReader.close();
-  child.stdout.resume();
+  /** Resolves with the next log text that matches `pattern`. Other output is discarded. */
+  async function waitForLog(pattern: RegExp): Promise<string> {
+    for await (const [chunk] of on(child.stdout, 'data', { close: ['end'] })) {
+      const match = String(chunk).match(pattern);
+      if (match) return match[0];
+    }
+    throw new Error(`The server exited with code ${await exitCode} before logging ${pattern}`);
+  }
 
   return {
-    baseUrl,
+    baseUrl: await waitForLog(/http:\/\/127\.0\.0\.1:\d+/),
+    waitForLog,
     processId: child.pid,
     /** Sends `signal` and resolves with the exit code. */
     stop: (signal: NodeJS.Signals = 'SIGTERM') => {

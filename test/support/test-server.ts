@@ -24,11 +24,16 @@ export async function startTestServer(environment: Record<string, string> = {}) 
   const operatorDatabase = openDatabase(database.url, console.error);
   const operator = createOperatorRepository(operatorDatabase);
 
+  async function confirmPayment(paymentRef: string) {
+    return (await operator.confirmPayment(paymentRef))._unsafeUnwrap();
+  }
+
   return {
     ...instance,
     database,
-    confirmPayment: async (paymentRef: string) =>
-      (await operator.confirmPayment(paymentRef))._unsafeUnwrap(),
+    confirmPayment,
+    createPaidPurchase: async () =>
+      confirmPayment((await instance.client.startPurchase()).paymentRef),
     refusePayment: async (paymentRef: string, reason: string) =>
       (await operator.refusePayment(paymentRef, reason))._unsafeUnwrap(),
     revokeCode: async (paymentRef: string) =>

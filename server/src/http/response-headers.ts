@@ -8,6 +8,12 @@ export async function addResponseHeaders(server: FastifyInstance): Promise<void>
     done();
   });
 
+  // Keep-alive on a connection that is busy when shutdown starts would delay the exit.
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!server.server.listening) reply.header('connection', 'close');
+    done();
+  });
+
   await server.register(fastifyHelmet, {
     referrerPolicy: { policy: 'no-referrer' },
     contentSecurityPolicy: {

@@ -124,7 +124,8 @@ h2 {
 }
 .purchase-code {
   padding-block: 8px;
-  font-size: min(1.5rem, 5.4vw);
+  font-size: min(1.5rem, 5.6vw);
+  text-wrap: balance;
 }
 
 .button {

@@ -1,0 +1,5 @@
+declare module '*.wasm' {
+  /** On the web, Metro exports the URL of an asset. */
+  const url: string;
+  export default url;
+}

@@ -7,6 +7,9 @@ import { SERVER_ENVIRONMENT } from './test-server';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 
+// Those of `npm run server`, without the .env file.
+const NODE_ARGUMENTS = ['--max-old-space-size=128', '--require', 'tsx/cjs'];
+
 type Environment = Record<string, string>;
 
 /** Runs an entry point of the server workspace until it exits. */
@@ -52,7 +55,7 @@ export async function startServerProcess(environment: Environment) {
 }
 
 function spawnEntryPoint(commandArguments: string[], environment: Environment) {
-  return spawn(process.execPath, ['--require', 'tsx/cjs', ...commandArguments], {
+  return spawn(process.execPath, [...NODE_ARGUMENTS, ...commandArguments], {
     cwd: SERVER_DIRECTORY,
     env: environment,
   });

@@ -14,3 +14,7 @@ export function removeCommonPrefix(text: string, other: string): string {
   const mismatchIndex = codePoints.findIndex((value, index) => value !== otherCodePoints[index]);
   return mismatchIndex === -1 ? '' : codePoints.slice(mismatchIndex).join('');
 }
+
+export function removeLastCodePoint(text: string): string {
+  return Array.from(text).slice(0, -1).join('');
+}

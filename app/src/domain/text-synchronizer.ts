@@ -1,0 +1,122 @@
+import { countCodePoints, removeCommonPrefix, removeLastCodePoint } from './code-points';
+import type { EcpKey } from './keys';
+
+export interface TextFieldState {
+  text: string;
+  /** True from a failed request until `resendText` or `clearText`. No edit is sent meanwhile. */
+  hasFailed: boolean;
+}
+
+/** Each function resolves to whether the player accepted the request. */
+export interface TextTransport {
+  sendCharacter: (character: string) => Promise<boolean>;
+  sendKey: (key: EcpKey) => Promise<boolean>;
+}
+
+export interface TextSynchronizer {
+  setText: (text: string) => void;
+  /** Sends `key` after the pending characters, then empties the field without Backspaces. */
+  submitKey: (key: EcpKey) => void;
+  /** Also works on an empty field, where it deletes text that the app did not type. */
+  deleteLastCharacter: () => void;
+  clearText: () => void;
+  /** Backspaces every attempted character and types the field again. */
+  resendText: () => void;
+  isSending: () => boolean;
+}
+
+/** Keeps a player's text equal to a field, one request at a time. ECP cannot read that text. */
+export function createTextSynchronizer(
+  transport: TextTransport,
+  onChange: (state: TextFieldState) => void,
+): TextSynchronizer {
+  let state: TextFieldState = { text: '', hasFailed: false };
+  /** The characters that the player has confirmed. */
+  let confirmedText = '';
+  /** How many characters the player may hold from before a failure. */
+  let unconfirmedCount = 0;
+  /** Each key, with the field's text at the time of its submission. */
+  let pendingKeys: { key: EcpKey; text: string }[] = [];
+  let isSending = false;
+
+  function updateState(changes: Partial<TextFieldState>): void {
+    state = { ...state, ...changes };
+    onChange(state);
+    void sendPendingInput();
+  }
+
+  async function sendPendingInput(): Promise<void> {
+    if (isSending) return;
+    isSending = true;
+    for (let request = sendNextRequest(); request; request = sendNextRequest()) {
+      if (!(await request)) handleFailure();
+    }
+    isSending = false;
+  }
+
+  function sendNextRequest(): Promise<boolean> | null {
+    const [pendingKey] = pendingKeys;
+    const targetText = pendingKey?.text ?? state.text;
+
+    if (!state.hasFailed) {
+      if (unconfirmedCount > 0 || !targetText.startsWith(confirmedText)) return sendBackspace();
+      const [character] = removeCommonPrefix(targetText, confirmedText);
+      if (character) return sendCharacter(character);
+    }
+    return pendingKey ? sendPendingKey(pendingKey.key) : null;
+  }
+
+  async function sendBackspace(): Promise<boolean> {
+    if (!(await transport.sendKey('Backspace'))) return false;
+    if (unconfirmedCount > 0) unconfirmedCount -= 1;
+    else confirmedText = removeLastCodePoint(confirmedText);
+    return true;
+  }
+
+  async function sendCharacter(character: string): Promise<boolean> {
+    const isAccepted = await transport.sendCharacter(character);
+    if (isAccepted) confirmedText += character;
+    // A request that timed out may still have arrived.
+    else unconfirmedCount += 1;
+    return isAccepted;
+  }
+
+  async function sendPendingKey(key: EcpKey): Promise<boolean> {
+    if (!(await transport.sendKey(key))) return false;
+
+    // The player's focus may have moved, so its earlier text can no longer be edited.
+    const submittedText = confirmedText;
+    confirmedText = '';
+    pendingKeys = pendingKeys
+      .slice(1)
+      .map((pending) => ({ ...pending, text: removeCommonPrefix(pending.text, submittedText) }));
+    updateState({ text: removeCommonPrefix(state.text, submittedText) });
+    return true;
+  }
+
+  function handleFailure(): void {
+    unconfirmedCount += countCodePoints(confirmedText);
+    confirmedText = '';
+    pendingKeys = [];
+    updateState({ hasFailed: unconfirmedCount > 0 || state.text !== '' });
+  }
+
+  function submitKey(key: EcpKey): void {
+    pendingKeys.push({ key, text: state.text });
+    void sendPendingInput();
+  }
+
+  function deleteLastCharacter(): void {
+    if (state.text === '') submitKey('Backspace');
+    else updateState({ text: removeLastCodePoint(state.text) });
+  }
+
+  return {
+    setText: (text) => updateState({ text }),
+    submitKey,
+    deleteLastCharacter,
+    clearText: () => updateState({ text: '', hasFailed: false }),
+    resendText: () => updateState({ hasFailed: false }),
+    isSending: () => isSending,
+  };
+}

@@ -1,0 +1,13 @@
+import type { Point } from './swipe-geometry';
+
+export interface TouchListener {
+  /** The first finger lands. */
+  startTouch: (position: Point, fingerId?: number) => void;
+  /** A further finger lands. */
+  addFinger: (position: Point, fingerId: number) => void;
+  moveTouch: (position: Point, fingerId?: number) => void;
+  /** A finger lifts or is cancelled. `endTouch` or `cancelTouch` follows the last one. */
+  removeFinger: (fingerId: number) => void;
+  endTouch: () => void;
+  cancelTouch: () => void;
+}

@@ -14,6 +14,7 @@ export type AppError =
   | PurchaseCodeError
   | TypedTextError
   | MailError
+  | { kind: 'still-restricted' }
   | { kind: 'no-wifi' }
   | { kind: 'no-player-at-address'; ip: string }
   | { kind: 'not-a-player'; ip: string }
@@ -33,6 +34,8 @@ export function getErrorMessage(error: AppError): string {
       return 'Player not responding';
     case 'refused':
       return CONTROL_REFUSED_MESSAGE;
+    case 'still-restricted':
+      return "Network access isn't set to Enabled yet";
     case 'channel-not-installed':
       return 'That channel is no longer installed';
     case 'no-wifi':

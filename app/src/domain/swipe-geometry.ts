@@ -10,8 +10,12 @@ export interface Point {
   y: number;
 }
 
+export function getDistance(origin: Point, position: Point): number {
+  return Math.hypot(position.x - origin.x, position.y - origin.y);
+}
+
 export function hasReachedSwipeThreshold(origin: Point, position: Point): boolean {
-  return Math.hypot(position.x - origin.x, position.y - origin.y) >= SWIPE_THRESHOLD_DP;
+  return getDistance(origin, position) >= SWIPE_THRESHOLD_DP;
 }
 
 /** Returns the direction of the dominant axis, or null from 30° to 60°, bounds included. */

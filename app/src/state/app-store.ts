@@ -62,7 +62,7 @@ async function loadInitialState(services: Services, database: Database): Promise
     commandLog: [],
     wakingPlayerId: null,
     scan: IDLE_SCAN,
-    purchase: { formattedPrice: null, isPolling: false, error: null },
+    purchase: { formattedPrice: null, isPolling: false, hasCheckFailed: false, error: null },
     isSessionCounted: false,
     networkStatus,
     lifecycleState: 'active',

@@ -13,6 +13,8 @@ export interface Connection {
 
 export interface Scan {
   phase: 'idle' | 'scanning' | 'done';
+  /** On the `performance.now()` clock. */
+  startedAtMs: number;
   /** Every player that answered, saved or not. */
   discoveredPlayers: DiscoveredPlayer[];
   isPermissionDenied: boolean;
@@ -29,7 +31,8 @@ export interface ChannelList {
 export interface Purchase {
   formattedPrice: string | null;
   isPolling: boolean;
-  /** A refusal, or the failure of a request that the user made. */
+  hasCheckFailed: boolean;
+  /** The operator's refusal, or why Buy failed. */
   error: AppError | null;
 }
 

@@ -12,12 +12,12 @@ export interface StatusActions {
   checkStatus: () => Promise<void>;
   /** Like `checkStatus`, but does not search again for a player that was already unreachable. */
   pollStatus: () => Promise<void>;
-  /** Resolves to whether the active player answers and no longer needs permission. */
+  /** Resolves to whether the active player now allows control. If not, a toast says why. */
   recheckPermission: () => Promise<boolean>;
 }
 
 export function createStatusActions(
-  { services, getState }: ActionContext,
+  { services, toaster, getState }: ActionContext,
   tracker: ConnectionTracker,
   search: PlayerSearch,
 ): StatusActions {
@@ -59,7 +59,10 @@ export function createStatusActions(
   async function recheckPermission(): Promise<boolean> {
     const player = selectActivePlayer(getState());
     const deviceInfo = player && (await queryStatus(player));
-    if (!player || !deviceInfo || deviceInfo.controlMode === 'restricted') return false;
+    if (!player || !deviceInfo || deviceInfo.controlMode === 'restricted') {
+      toaster.showError({ kind: deviceInfo ? 'still-restricted' : 'unreachable' });
+      return false;
+    }
 
     tracker.updateConnection(player.id, tracker.createRequestId(), { needsPermission: false });
     return true;

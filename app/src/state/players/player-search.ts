@@ -7,7 +7,12 @@ import type { Scan } from '../store-state';
 
 const RECOVERY_INTERVAL_MS = 15_000;
 
-export const IDLE_SCAN: Scan = { phase: 'idle', discoveredPlayers: [], isPermissionDenied: false };
+export const IDLE_SCAN: Scan = {
+  phase: 'idle',
+  startedAtMs: 0,
+  discoveredPlayers: [],
+  isPermissionDenied: false,
+};
 
 export interface PlayerSearch {
   /** Searches for every player on the network, in place of any running search. */
@@ -62,7 +67,7 @@ export function createPlayerSearch(
     const { hasLocalNetwork, subnet } = getState().networkStatus;
     if (!hasLocalNetwork) return;
 
-    updateScan({ ...IDLE_SCAN, phase: 'scanning' });
+    updateScan({ ...IDLE_SCAN, phase: 'scanning', startedAtMs: performance.now() });
     const result = await runSearch(subnet, addScanResult);
     if (result) updateScan({ phase: 'done', isPermissionDenied: result.isPermissionDenied });
   }

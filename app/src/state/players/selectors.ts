@@ -19,3 +19,11 @@ export function selectFoundPlayers(state: StoreState): DiscoveredPlayer[] {
     ({ deviceInfo }) => !selectPlayerBySerial(state, deviceInfo.serial),
   );
 }
+
+export type ScanOutcome = 'idle' | 'scanning' | 'found' | 'nothingFound' | 'permissionDenied';
+
+export function selectScanOutcome({ scan }: StoreState): ScanOutcome {
+  if (scan.phase !== 'done') return scan.phase;
+  if (scan.isPermissionDenied) return 'permissionDenied';
+  return scan.discoveredPlayers.length > 0 ? 'found' : 'nothingFound';
+}

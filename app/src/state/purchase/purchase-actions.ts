@@ -52,7 +52,7 @@ export function createPurchaseActions(context: ActionContext): PurchaseActions {
       if (remainingPollCount === 0) stopPolling();
       void checkEntitlement();
     }, POLL_INTERVAL_MS);
-    updatePurchase({ isPolling: true });
+    updatePurchase({ isPolling: true, hasCheckFailed: false });
   }
 
   function stopPolling(): void {
@@ -74,6 +74,7 @@ export function createPurchaseActions(context: ActionContext): PurchaseActions {
     const requestId = createRequestId();
     const result = await paymentService.getEntitlement(installId);
     if (requestId < minRequestId || selectIsUnlocked(getState())) return ok();
+    updatePurchase({ hasCheckFailed: result.isErr() });
     if (result.isErr()) return err(result.error);
 
     minRequestId = requestId;

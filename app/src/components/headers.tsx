@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { XIcon } from './icons';
+import { sizes, spacing } from './theme';
+
+export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+export function TabHeader({ title }: { title: string }): ReactElement {
+  return (
+    <HeaderBar>
+      <AppText variant="title" role="heading">
+        {title}
+      </AppText>
+    </HeaderBar>
+  );
+}
+
+interface ModalHeaderProps {
+  title?: string;
+  subtitle?: string;
+  accessory?: ReactNode;
+  onClose: () => void;
+}
+
+export function ModalHeader({
+  title,
+  subtitle,
+  accessory,
+  onClose,
+}: ModalHeaderProps): ReactElement {
+  return (
+    <HeaderBar>
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <AppText variant="heading" role="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+        )}
+        {subtitle !== undefined && (
+          <AppText variant="caption" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {accessory}
+      <IconButton icon={XIcon} label="Close" onPress={onClose} />
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.xl,
+  },
+  titles: { flex: 1 },
+});

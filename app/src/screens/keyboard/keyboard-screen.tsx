@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ModalHeader } from '../../components/headers';
+import { KeyboardAvoider } from '../../components/keyboard-avoider';
+import { Screen } from '../../components/screen';
+import { spacing } from '../../components/theme';
+import { selectActivePlayer } from '../../state/players/selectors';
+import { selectIsButtonMode } from '../../state/settings/selectors';
+import { useSelector } from '../../state/store-context';
+import { ConnectionBanner } from '../connection/connection-banner';
+import { GestureSurface } from '../controls/gesture-surface';
+import { NoPlayerState } from '../players/no-player-state';
+import { useCloseModal } from '../routes';
+import { EditingBar } from './editing-bar';
+import { LiveTextField } from './live-text-field';
+import { NavigationButtons } from './navigation-buttons';
+import { useLiveText } from './use-live-text';
+
+export function KeyboardScreen(): ReactElement {
+  const closeModal = useCloseModal();
+  const player = useSelector(selectActivePlayer);
+
+  return (
+    <KeyboardAvoider>
+      <Screen hasBottomPadding>
+        <ModalHeader
+          title="Keyboard"
+          subtitle={player && `Typing on ${player.name}`}
+          onClose={closeModal}
+        />
+        <ConnectionBanner style={styles.banner} />
+        {player ? <TextEditor key={player.id} playerId={player.id} /> : <NoPlayerState />}
+      </Screen>
+    </KeyboardAvoider>
+  );
+}
+
+function TextEditor({ playerId }: { playerId: string }): ReactElement {
+  const isButtonMode = useSelector(selectIsButtonMode);
+  const { text, hasFailed, synchronizer, changeText, sendCommand } = useLiveText(playerId);
+
+  // After a failure the player holds incomplete text, which Enter must not submit.
+  function handleSubmit(): void {
+    if (hasFailed) synchronizer.resendText();
+    else sendCommand({ key: 'Enter', isRepeat: false });
+  }
+
+  return (
+    <View style={styles.editor}>
+      <LiveTextField
+        text={text}
+        hasFailed={hasFailed}
+        onChangeText={changeText}
+        onSubmit={handleSubmit}
+      />
+      {isButtonMode ? (
+        <NavigationButtons onCommand={sendCommand} />
+      ) : (
+        <GestureSurface onCommand={sendCommand} style={styles.surface} />
+      )}
+      <EditingBar
+        hasFailed={hasFailed}
+        onClear={synchronizer.clearText}
+        onDelete={synchronizer.deleteLastCharacter}
+        onSubmit={handleSubmit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.xl },
+  editor: { flex: 1, gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+  surface: { flex: 1 },
+});

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
 import { version } from '../package.json';
@@ -27,7 +27,7 @@ export function createPhoneServices({
 }: PhoneServicesOptions): Services {
   const monitoring = createMonitoring(sentryDsn);
   // OkHttp repeats a POST when a reused connection drops, which would press the key twice.
-  const playerHttpClient = axios.create({ headers: { Connection: 'close' } });
+  const playerHttpClient = createHttpClient({ headers: { Connection: 'close' } });
 
   return {
     ...createPlayerServices(playerHttpClient, openUdpSocket),

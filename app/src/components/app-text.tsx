@@ -19,6 +19,7 @@ export function AppText({
   const isLarge = variant === 'title' || variant === 'heading';
   return (
     <Text
+      selectable={false}
       maxFontSizeMultiplier={isLarge ? maxFontScales.fixed : maxFontScales.flowing}
       style={[
         typography[variant],

@@ -13,6 +13,7 @@ export type OpenDatabase = () => Promise<Database>;
 /** Applies pending migrations and enables foreign keys, which SQLite disables by default. */
 export async function prepareDatabase(database: Database): Promise<void> {
   // The migrator uses only the dialect and the session, which every synchronous driver has.
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment
   await migrate(database as ExpoSQLiteDatabase, migrations);
   // Enabled last, because a migration that rebuilds a table would cascade its deletes.
   database.run(sql`PRAGMA foreign_keys = ON`);

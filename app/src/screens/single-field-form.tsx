@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm, useSelector } from '@tanstack/react-form';
 import type { Result } from 'neverthrow';
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
@@ -43,8 +43,8 @@ export function SingleFieldForm({
       else formApi.setErrorMap({ onSubmit: getErrorMessage(result.error) });
     },
   });
-  const errorMessage = useStore(form.store, (state) => state.errorMap.onSubmit);
-  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const errorMessage = useSelector(form.store, (state) => state.errorMap.onSubmit);
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
   useAnnouncement(errorMessage);
 
   function handleSubmit(): void {

@@ -55,7 +55,7 @@ export function GestureSurface({
   return (
     <View
       testID="gesture-surface"
-      style={[styles.surface, style]}
+      style={style}
       {...(isEnabled && { ...responderHandlers, onResponderGrant: handleResponderGrant })}
     >
       <SurfaceCard ref={cardRef} isDimmed={!isEnabled}>
@@ -92,7 +92,6 @@ export function GestureSurface({
 }
 
 const styles = StyleSheet.create({
-  surface: { userSelect: 'none' },
   // A touch is lost if its target unmounts, so nothing that comes and goes may be a target.
   feedback: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
   caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xl },

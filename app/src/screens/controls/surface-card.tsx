@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { colors, controlStates, outlinedSurface, radii } from '../../components/theme';
 
@@ -44,11 +44,11 @@ const Texture = memo(function Texture({ width, height }: Size): ReactElement {
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      <Rect
-        x={-width / 4}
-        y={-height / 8}
-        width={width * 1.5}
-        height={height * 1.25}
+      <Ellipse
+        cx={width / 2}
+        cy={height / 2}
+        rx={width * 0.75}
+        ry={height * 0.625}
         fill={fill}
         opacity={0.06}
       />

@@ -94,7 +94,11 @@ export function createGestureRecognizer(options: GestureRecognizerOptions): Touc
 
   function removeFinger(fingerId: number): void {
     const wasTracked = gesture?.fingers.delete(fingerId);
-    if (wasTracked) stopRepeat?.();
+    if (!wasTracked) return;
+
+    stopRepeat?.();
+    // An ignored finger may stay down and delay `endTouch`, but it cannot operate the overlay.
+    if (gesture?.layer === 'secondary') cancelTouch();
   }
 
   function endTouch(): void {

@@ -39,9 +39,11 @@ export function createRequestQueue(): RequestQueue {
 function waitForSettlement(request: Promise<unknown>): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, MAX_QUEUE_DELAY_MS);
-    void request.finally(() => {
+    function handleSettlement(): void {
       clearTimeout(timer);
       resolve();
-    });
+    }
+    // A rejection belongs to the caller of `request`; `finally` would raise it a second time.
+    request.then(handleSettlement, handleSettlement);
   });
 }

@@ -18,3 +18,8 @@ export function removeCommonPrefix(text: string, other: string): string {
 export function removeLastCodePoint(text: string): string {
   return Array.from(text).slice(0, -1).join('');
 }
+
+/** Removes the invisible code points that pasted text can carry, such as directional marks. */
+export function removeFormatCharacters(text: string): string {
+  return text.replace(/\p{Format}/gu, '');
+}

@@ -1,6 +1,8 @@
 import { IPv4 } from 'ipaddr.js';
 import { err, ok, type Result } from 'neverthrow';
 
+import { removeFormatCharacters } from './code-points';
+
 /** The phone's own IPv4 address and the prefix length of its network. */
 export interface Subnet {
   phoneIp: string;
@@ -16,7 +18,7 @@ export interface IpAddressError {
  * Leading zeros are decimal; ipaddr.js and URL parsers would read them as octal.
  */
 export function parseIpAddress(input: string): Result<string, IpAddressError> {
-  const octets = input
+  const octets = removeFormatCharacters(input)
     .normalize('NFKC')
     .split(/[.,]/)
     .map((octet) => octet.trim());

@@ -1,5 +1,7 @@
 import { err, ok, type Result } from 'neverthrow';
 
+import { removeFormatCharacters } from './code-points';
+
 export interface PurchaseCodeError {
   kind: 'invalid-purchase-code';
 }
@@ -9,7 +11,7 @@ export interface PurchaseCodeError {
  * Crockford base32 has no U. The server maps O, I and L to digits.
  */
 export function parsePurchaseCode(input: string): Result<string, PurchaseCodeError> {
-  const code = input
+  const code = removeFormatCharacters(input)
     .normalize('NFKC')
     .replace(/[\s\u2010-\u2015\u2212-]/g, '')
     .toUpperCase();

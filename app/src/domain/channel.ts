@@ -1,6 +1,9 @@
 const CACHE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 const RECENT_CHANNEL_COUNT = 3;
 
+// "+" is not included, because it distinguishes channels with otherwise equal names.
+const PUNCTUATION_PATTERN = /[\p{Punctuation}|®™©]/gu;
+
 export interface InstalledChannel {
   channelId: string;
   name: string;
@@ -38,15 +41,20 @@ export function filterChannels(channels: readonly Channel[], query: string): Cha
 export function getInitials(name: string): string {
   return name
     .split(/[\s&:-]+/)
-    .flatMap((word) => Array.from(word).slice(0, 1))
+    .flatMap((word) => Array.from(removePunctuation(word)).slice(0, 1))
     .slice(0, 2)
     .join('')
     .toUpperCase();
 }
 
 function normalizeSearchText(text: string): string {
-  return text
+  // Punctuation is removed first, because NFKD expands "™" to "TM".
+  return removePunctuation(text)
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f\s.,:!'‘’–—-]/g, '')
+    .replace(/[\u0300-\u036f\s]/g, '')
     .toLowerCase();
+}
+
+function removePunctuation(text: string): string {
+  return text.replace(PUNCTUATION_PATTERN, '');
 }

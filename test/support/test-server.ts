@@ -1,8 +1,9 @@
-import { buildServer } from '../../server/src/build-server';
-import { parseServerConfig } from '../../server/src/config/parse-config';
-import { applyMigrations } from '../../server/src/database/apply-migrations';
-import { openDatabase } from '../../server/src/database/open-database';
-import { createOperatorRepository } from '../../server/src/purchases/operator-repository';
+import { buildServer } from '@swipe-remote/server/src/build-server';
+import { parseServerConfig } from '@swipe-remote/server/src/config/parse-config';
+import { applyMigrations } from '@swipe-remote/server/src/database/apply-migrations';
+import { openDatabase } from '@swipe-remote/server/src/database/open-database';
+import { createOperatorRepository } from '@swipe-remote/server/src/purchases/operator-repository';
+
 import { createServerClient } from './server-client';
 import { createTestDatabase } from './test-database';
 

@@ -1,13 +1,12 @@
 import { chromium } from '@playwright/test';
 
+import { CHROMIUM_OPTIONS } from '../../../test/support/browser/chromium';
 import { startTestServer } from '../../../test/support/test-server';
 
 let browser, page, server, purchase;
 
 beforeAll(async () => {
-  browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  });
+  browser = await chromium.launch(CHROMIUM_OPTIONS);
 });
 
 afterAll(() => browser.close());

@@ -10,7 +10,7 @@ const EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-console.log(`Swipe Remote preview: http://localhost:${PREVIEW_PORT}`);
+console.log(`Starting the preview at http://localhost:${PREVIEW_PORT} (the first build is slow)`);
 
 const { result } = concurrently(
   [

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { runUntilIdle } from './app-time';
 
@@ -9,6 +10,13 @@ export function pressElement(element): Promise<void> {
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressElement(screen.getByRole('button', { name }));
+}
+
+/** A tab has the role "tab" on Android. On iOS it is a button labelled "Players, tab, 2 of 3". */
+export function openTab(name: 'Remote' | 'Players' | 'Settings'): Promise<void> {
+  return Platform.OS === 'ios'
+    ? pressButton(new RegExp(`^${name}, tab`))
+    : pressElement(screen.getByRole('tab', { name }));
 }
 
 /** Replaces the text of `field` in one edit, as a keystroke or a paste does. */

@@ -2,7 +2,7 @@ import type { Direction } from '@swipe-remote/app/src/domain/keys';
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, runUntilIdle } from './app-time';
-import { createTouchDispatcher } from './touch-responder';
+import { createTouchDispatcher, isMounted } from './touch-responder';
 
 const SWIPE_DISTANCE_DP = 60;
 const FINGER_SPACING_DP = 50;
@@ -31,13 +31,18 @@ export async function startTouch({
     createTouchDispatcher(target);
   await runUntilIdle(() => dispatchStart({ identifier: 0, pageX: x, pageY: y }));
 
+  /** As on a phone, the rest of a touch is lost when its target unmounts. */
+  async function deliverEvent(dispatchEvent: () => void): Promise<void> {
+    if (isMounted(target)) await runUntilIdle(dispatchEvent);
+  }
+
   function moveBy(deltaX: number, deltaY: number): Promise<void> {
     const movedTouches = getTouches().map(({ identifier, pageX, pageY }) => ({
       identifier,
       pageX: pageX + deltaX,
       pageY: pageY + deltaY,
     }));
-    return runUntilIdle(() => dispatchMove(movedTouches));
+    return deliverEvent(() => dispatchMove(movedTouches));
   }
 
   return {
@@ -45,11 +50,11 @@ export async function startTouch({
     moveBy,
     moveInDirection: (direction: Direction) => moveBy(...SWIPE_OFFSETS[direction]),
     addSecondFinger: () =>
-      runUntilIdle(() => dispatchStart({ identifier: 1, pageX: x + FINGER_SPACING_DP, pageY: y })),
-    liftFirstFinger: () => runUntilIdle(() => dispatchEnd(getTouches().slice(0, 1))),
+      deliverEvent(() => dispatchStart({ identifier: 1, pageX: x + FINGER_SPACING_DP, pageY: y })),
+    liftFirstFinger: () => deliverEvent(() => dispatchEnd(getTouches().slice(0, 1))),
     /** Lifts every finger that is down. */
-    endTouch: () => runUntilIdle(() => dispatchEnd(getTouches())),
-    cancelTouch: () => runUntilIdle(dispatchCancel),
+    endTouch: () => deliverEvent(() => dispatchEnd(getTouches())),
+    cancelTouch: () => deliverEvent(dispatchCancel),
   };
 }
 

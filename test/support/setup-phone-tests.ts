@@ -14,6 +14,14 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+const FRAME_DURATION_MS = 16;
+
+// The library mocks run a frame every millisecond, which makes a long advanceTime slow.
+beforeEach(() => {
+  globalThis.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
+});
+
 const consoleMessages: string[] = [];
 
 beforeEach(() => {

@@ -1,4 +1,6 @@
-export interface Touch {
+import { screen } from '@testing-library/react-native';
+
+interface Touch {
   identifier: number;
   pageX: number;
   pageY: number;
@@ -9,6 +11,10 @@ function listHostPath(element) {
   if (element === null) return [];
   const ancestors = listHostPath(element.parent);
   return typeof element.type === 'string' ? [...ancestors, element] : ancestors;
+}
+
+export function isMounted(element): boolean {
+  return listHostPath(element)[0] === screen.root;
 }
 
 /**
@@ -45,6 +51,11 @@ export function createTouchDispatcher(target) {
     responder = claimant;
   }
 
+  /** Raw touch events reach every ancestor of `target`, whichever view is the responder. */
+  function bubbleTouchEvent(handlerName: string, event): void {
+    for (const { props } of listHostPath(target).reverse()) props[handlerName]?.(event);
+  }
+
   return {
     getTouches: (): Touch[] => [...activeTouches.values()],
 
@@ -53,6 +64,7 @@ export function createTouchDispatcher(target) {
       const event = createEvent([touch]);
       negotiateResponder('onStartShouldSetResponder', event);
       responder?.props.onResponderStart?.(event);
+      bubbleTouchEvent('onTouchStart', event);
     },
 
     dispatchMove(touches: Touch[]): void {
@@ -60,6 +72,7 @@ export function createTouchDispatcher(target) {
       const event = createEvent(touches);
       negotiateResponder('onMoveShouldSetResponder', event);
       responder?.props.onResponderMove?.(event);
+      bubbleTouchEvent('onTouchMove', event);
     },
 
     dispatchEnd(touches: Touch[]): void {
@@ -67,6 +80,7 @@ export function createTouchDispatcher(target) {
       const event = createEvent(touches);
       responder?.props.onResponderEnd?.(event);
       if (activeTouches.size === 0) responder?.props.onResponderRelease?.(event);
+      bubbleTouchEvent('onTouchEnd', event);
     },
 
     dispatchCancel(): void {
@@ -75,6 +89,7 @@ export function createTouchDispatcher(target) {
       const event = createEvent(touches);
       responder?.props.onResponderEnd?.(event);
       responder?.props.onResponderTerminate?.(event);
+      bubbleTouchEvent('onTouchCancel', event);
     },
   };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { err, ok } from 'neverthrow';
 
 import { generateCorruptedText, PROPERTY_OPTIONS } from '../../../test/support/network-fixtures';

@@ -1,5 +1,5 @@
 import { TV_PROFILE } from '@swipe-remote/dev/fake-player/player-profiles';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { err, ok } from 'neverthrow';
 
 import { advanceClock } from '../../../test/support/fake-clock';

@@ -1,6 +1,6 @@
 import { STICK_PROFILE, TV_PROFILE } from '@swipe-remote/dev/fake-player/player-profiles';
 import { createSsdpResponse } from '@swipe-remote/dev/fakes/fake-udp-network';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ok } from 'neverthrow';
 
 import { advanceClock } from '../../../test/support/fake-clock';

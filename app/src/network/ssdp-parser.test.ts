@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { generateCorruptedText, PROPERTY_OPTIONS } from '../../../test/support/network-fixtures';
 import { parseSsdpResponse } from './ssdp-parser';

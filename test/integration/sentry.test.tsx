@@ -6,9 +6,8 @@ import {
 } from '../support/native-modules/fake-sentry-module';
 
 import * as Sentry from '@sentry/react-native';
+import { createMonitoring } from '@swipe-remote/app/src/platform/sentry';
 import { DrizzleQueryError } from 'drizzle-orm';
-
-import { createMonitoring } from '../../app/src/platform/sentry';
 
 async function captureEnvelope(monitoring, error) {
   monitoring.reportError(error);
@@ -16,9 +15,7 @@ async function captureEnvelope(monitoring, error) {
   return getSentEnvelopes()[0];
 }
 
-afterEach(async () => {
-  Sentry.getIsolationScope().clearBreadcrumbs();
-  await Sentry.close();
+beforeEach(() => {
   jest.clearAllMocks();
 });
 

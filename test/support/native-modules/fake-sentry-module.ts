@@ -3,7 +3,6 @@ import { NativeModules } from 'react-native';
 /** Replaces Sentry's native module, which is also its transport. Import this file before the SDK. */
 export const fakeSentryModule = {
   initNativeSdk: jest.fn().mockResolvedValue(true),
-  closeNativeSdk: jest.fn().mockResolvedValue(undefined),
   captureEnvelope: jest.fn().mockResolvedValue(true),
   addBreadcrumb: jest.fn(),
   clearBreadcrumbs: jest.fn(),
@@ -19,10 +18,20 @@ export const fakeSentryModule = {
 
 NativeModules.RNSentry = fakeSentryModule;
 
+// Outside Hermes, the SDK replaces the global Promise to track unhandled rejections.
+globalThis.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker: jest.fn() };
+
 // The SDK starts an interval when it loads, and a real one would keep the Jest worker alive.
 jest.useFakeTimers();
-jest.requireActual('@sentry/react-native');
+const Sentry = jest.requireActual('@sentry/react-native');
 jest.useRealTimers();
+
+// The SDK keeps its client and breadcrumbs in global scopes.
+afterEach(() => {
+  Sentry.getCurrentScope().setClient(undefined);
+  Sentry.getIsolationScope().clearBreadcrumbs();
+  fakeSentryModule.captureEnvelope.mockClear();
+});
 
 export const LOOPBACK_DSN = 'http://key@127.0.0.1:9/1';
 

@@ -1,0 +1,52 @@
+import '../support/native-modules/fake-netinfo-module';
+import '../support/native-modules/fake-sqlite-module';
+import { fakeSentryModule, LOOPBACK_DSN } from '../support/native-modules/fake-sentry-module';
+
+import { configure, renderAsync, screen } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+
+import { BUILD_ENVIRONMENT } from '../support/build-environment';
+
+// jest-expo's mock of this native module returns no UUID.
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+const fakeSplashScreenModule = { preventAutoHideAsync: jest.fn(), hide: jest.fn() };
+
+// The first launch compiles SQLite's WebAssembly, which can exceed the default of 1 s.
+configure({ asyncUtilTimeout: 20_000 });
+
+let RootComponent;
+
+beforeAll(() => {
+  globalThis.expo.modules.ExpoSplashScreen = fakeSplashScreenModule;
+  Object.assign(process.env, BUILD_ENVIRONMENT, { EXPO_PUBLIC_SENTRY_DSN: LOOPBACK_DSN });
+  const registerSpy = jest.spyOn(AppRegistry, 'registerComponent');
+
+  jest.requireActual('@swipe-remote/app');
+
+  const [, getRootComponent] = registerSpy.mock.lastCall;
+  RootComponent = getRootComponent();
+});
+
+test('starts on "No player selected"', async () => {
+  await renderAsync(<RootComponent />);
+
+  expect(await screen.findByText('No player selected')).toBeOnTheScreen();
+});
+
+test('keeps the splash screen up while the app starts', () => {
+  expect(fakeSplashScreenModule.preventAutoHideAsync).toHaveBeenCalledTimes(1);
+});
+
+test('hides the splash screen once the first screen renders', async () => {
+  fakeSplashScreenModule.hide.mockClear();
+
+  await renderAsync(<RootComponent />);
+  await screen.findByText('No player selected');
+
+  expect(fakeSplashScreenModule.hide).toHaveBeenCalledTimes(1);
+});
+
+test('starts Sentry with EXPO_PUBLIC_SENTRY_DSN', () => {
+  expect(fakeSentryModule.initNativeSdk.mock.lastCall[0].dsn).toBe(LOOPBACK_DSN);
+});

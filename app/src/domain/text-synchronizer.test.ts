@@ -90,10 +90,10 @@ describe('submitting a key', () => {
     synchronizer.submitKey('Enter');
     synchronizer.setText('ab');
     synchronizer.submitKey('Enter');
-    synchronizer.setText('abc');
+    synchronizer.setText('c');
     await player.acceptAllRequests();
 
-    expect(sentKeys).toEqual(['a', 'Enter', 'b', 'Enter', 'c']);
+    expect(sentKeys).toEqual(['a', 'Enter', 'a', 'b', 'Enter', 'c']);
     expect(getField().text).toBe('c');
   });
 

@@ -15,7 +15,10 @@ export interface TextTransport {
 
 export interface TextSynchronizer {
   setText: (text: string) => void;
-  /** Sends `key` after the pending characters, then empties the field without Backspaces. */
+  /**
+   * Empties the field without Backspaces, and sends `key` after the pending characters. A failure
+   * returns the text to the field.
+   */
   submitKey: (key: EcpKey) => void;
   /** Also works on an empty field, where it deletes text that the app did not type. */
   deleteLastCharacter: () => void;
@@ -35,7 +38,7 @@ export function createTextSynchronizer(
   let confirmedText = '';
   /** How many characters the player may hold from before a failure. */
   let unconfirmedCount = 0;
-  /** Each key, with the field's text at the time of its submission. */
+  /** Each key, with the text that the player must hold before it is sent. */
   let pendingKeys: { key: EcpKey; text: string }[] = [];
   let isSending = false;
 
@@ -85,25 +88,24 @@ export function createTextSynchronizer(
     if (!(await transport.sendKey(key))) return false;
 
     // The player's focus may have moved, so its earlier text can no longer be edited.
-    const submittedText = confirmedText;
     confirmedText = '';
-    pendingKeys = pendingKeys
-      .slice(1)
-      .map((pending) => ({ ...pending, text: removeCommonPrefix(pending.text, submittedText) }));
-    updateState({ text: removeCommonPrefix(state.text, submittedText) });
+    pendingKeys.shift();
     return true;
   }
 
   function handleFailure(): void {
     unconfirmedCount += countCodePoints(confirmedText);
     confirmedText = '';
+    const text = pendingKeys.map((pendingKey) => pendingKey.text).join('') + state.text;
     pendingKeys = [];
-    updateState({ hasFailed: unconfirmedCount > 0 || state.text !== '' });
+    updateState({ text, hasFailed: unconfirmedCount > 0 || text !== '' });
   }
 
   function submitKey(key: EcpKey): void {
-    pendingKeys.push({ key, text: state.text });
-    void sendPendingInput();
+    // Text that has not reached the player stays in the field for Resend.
+    const { text, hasFailed } = state;
+    pendingKeys.push({ key, text: hasFailed ? '' : text });
+    updateState({ text: hasFailed ? text : '' });
   }
 
   function deleteLastCharacter(): void {

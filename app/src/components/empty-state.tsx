@@ -1,16 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { IllustratedMessage, type IllustratedMessageProps } from './illustrated-message';
-import { centered, spacing } from './theme';
-
-interface EmptyStateProps extends IllustratedMessageProps {
-  /** The main action. */
-  children?: ReactNode;
-}
+import { spacing } from './theme';
 
 /** Fills its parent with an empty or error state, and scrolls when that does not fit. */
-export function EmptyState({ children, ...messageProps }: EmptyStateProps): ReactElement {
+export function EmptyState(messageProps: IllustratedMessageProps): ReactElement {
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -18,11 +13,10 @@ export function EmptyState({ children, ...messageProps }: EmptyStateProps): Reac
       contentContainerStyle={styles.content}
     >
       <IllustratedMessage {...messageProps} />
-      {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...centered, flexGrow: 1, gap: spacing.xl, padding: spacing.xl },
+  content: { flexGrow: 1, padding: spacing.xl },
 });

@@ -1,56 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
-  clamp,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
 
-import { Icon, type IconGlyph } from './icon';
-import { getCircleStyle, getTint, type Tone } from './theme';
+import { centered, colors, getTint, radii, type Tone } from './theme';
 
-const MIN_DIAMETER_DP = 88;
-const MAX_DIAMETER_DP = 200;
-/** The window height that the text and buttons around an illustration need first. */
-const RESERVED_HEIGHT_DP = 520;
 const PULSE_DURATION_MS = 1400;
 
-const RINGS = [
-  { scale: 1, fillOpacity: 0.03, borderOpacity: 0.08 },
-  { scale: 0.76, fillOpacity: 0.04, borderOpacity: 0.15 },
-  { scale: 0.54, fillOpacity: 0.05, borderOpacity: 0.26 },
+interface Ring {
+  diameter: `${number}%`;
+  fillOpacity: number;
+  borderOpacity: number;
+}
+
+const RINGS: Ring[] = [
+  { diameter: '100%', fillOpacity: 0.03, borderOpacity: 0.08 },
+  { diameter: '76%', fillOpacity: 0.04, borderOpacity: 0.15 },
+  { diameter: '54%', fillOpacity: 0.05, borderOpacity: 0.26 },
 ];
+const PULSE_RING: Ring = { diameter: '100%', fillOpacity: 0.12, borderOpacity: 0.7 };
 
 interface IllustrationProps {
-  icon: IconGlyph;
+  icon: LucideIcon;
   tone?: Tone;
   isPulsing?: boolean;
 }
 
-/** An icon inside concentric rings. It shrinks on small phones and with large system text. */
+/** An icon inside concentric rings. It takes only the height that its siblings leave free. */
 export function Illustration({
-  icon,
+  icon: Glyph,
   tone = 'accent',
   isPulsing = false,
 }: IllustrationProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const freeHeight = height / fontScale - RESERVED_HEIGHT_DP;
-  const diameter = clamp(freeHeight, MIN_DIAMETER_DP, MAX_DIAMETER_DP);
-
   return (
-    <View style={[styles.illustration, getCircleStyle(diameter)]}>
-      {RINGS.map((ring) => (
-        <View key={ring.scale} style={getRingStyle(ring, diameter, tone)} />
-      ))}
-      {isPulsing && <Pulse diameter={diameter} tone={tone} />}
-      <Icon glyph={icon} color={tone} size={12 + diameter * 0.16} />
+    <View aria-hidden style={styles.frame}>
+      <View style={styles.square}>
+        {RINGS.map((ring) => (
+          <View key={ring.diameter} style={getRingStyle(ring, tone)} />
+        ))}
+        {isPulsing && <Pulse tone={tone} />}
+        <Glyph color={colors[tone]} size="24%" />
+      </View>
     </View>
   );
 }
 
-function Pulse({ diameter, tone }: { diameter: number; tone: Tone }): ReactElement {
+function Pulse({ tone }: { tone: Tone }): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1));
@@ -60,20 +60,22 @@ function Pulse({ diameter, tone }: { diameter: number; tone: Tone }): ReactEleme
     transform: [{ scale: 0.54 + 0.6 * progress.get() }],
   }));
 
-  const ring = { scale: 1, fillOpacity: 0.12, borderOpacity: 0.7 };
-  return <Animated.View style={[getRingStyle(ring, diameter, tone), pulseStyle]} />;
+  return <Animated.View style={[getRingStyle(PULSE_RING, tone), pulseStyle]} />;
 }
 
-function getRingStyle(ring: (typeof RINGS)[number], diameter: number, tone: Tone): ViewStyle {
+function getRingStyle({ diameter, fillOpacity, borderOpacity }: Ring, tone: Tone): ViewStyle {
   return {
-    ...getCircleStyle(diameter * ring.scale),
     position: 'absolute',
-    backgroundColor: getTint(tone, ring.fillOpacity),
-    borderColor: getTint(tone, ring.borderOpacity),
+    width: diameter,
+    height: diameter,
+    backgroundColor: getTint(tone, fillOpacity),
+    borderColor: getTint(tone, borderOpacity),
+    borderRadius: radii.full,
     borderWidth: 1,
   };
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center' },
+  frame: { alignSelf: 'stretch', alignItems: 'center', flexGrow: 1, minHeight: 80, maxHeight: 200 },
+  square: { ...centered, position: 'absolute', height: '100%', aspectRatio: 1 },
 });

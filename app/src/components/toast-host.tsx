@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,9 +14,13 @@ const TOAST_CONFIG: ToastConfig = {
   info: (params) => <ToastPill {...params} />,
 };
 
-/** Shows toasts under the header. The most recently mounted host receives them. */
-export function ToastHost(): ReactElement {
+/** Shows toasts under the header of its route. */
+export function ToastHost(): ReactElement | null {
   const { top } = useSafeAreaInsets();
+  // The library uses whichever host rendered last, which could be one under a modal.
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
+
   return (
     <View style={styles.host}>
       <Toast config={TOAST_CONFIG} type="info" topOffset={top + sizes.header + spacing.md} />

@@ -9,4 +9,7 @@ function findChromium() {
   throw new Error(`Chromium was not found as "${command}". Install it, or set CHROMIUM_PATH.`);
 }
 
-export const CHROMIUM_OPTIONS = { executablePath: findChromium(), args: ['--disable-quic'] };
+export const CHROMIUM_OPTIONS = {
+  executablePath: findChromium(),
+  args: ['--disable-quic', '--font-render-hinting=none'],
+};

@@ -49,7 +49,6 @@ function FeatureButton({ feature, icon }: FeatureButtonProps): ReactElement {
       <AppText
         variant="label"
         numberOfLines={1}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={maxFontScales.fixed}
         style={styles.label}
       >

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { StarIcon } from '../../components/icons';
@@ -7,8 +8,11 @@ import { Sheet } from '../../components/sheet';
 import { useAppStore } from '../../state/store-context';
 import { useCloseModal } from '../routes';
 
+const MESSAGE_HEIGHT_RATIO = 0.36;
+
 export function ReviewPromptSheet(): ReactElement {
   const closeModal = useCloseModal();
+  const { height } = useWindowDimensions();
   const { systemUi, monitoring } = useAppStore().services;
 
   function handleWriteReview(): void {
@@ -26,12 +30,14 @@ export function ReviewPromptSheet(): ReactElement {
         </>
       }
     >
-      <IllustratedMessage
-        icon={StarIcon}
-        tone="warning"
-        title="Rate Swipe Remote"
-        message="A quick review helps others find it. We only ask once."
-      />
+      <View style={{ minHeight: height * MESSAGE_HEIGHT_RATIO }}>
+        <IllustratedMessage
+          icon={StarIcon}
+          tone="warning"
+          title="Rate Swipe Remote"
+          message={'A quick review helps others find it.\nWe only ask once.'}
+        />
+      </View>
     </Sheet>
   );
 }

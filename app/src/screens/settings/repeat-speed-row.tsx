@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
 import { Icon } from '../../components/icon';
@@ -18,10 +19,15 @@ export function RepeatSpeedRow(): ReactElement {
   // The slider is uncontrolled. A new key returns its thumb to the stored value.
   const [failedSaveCount, setFailedSaveCount] = useState(0);
 
-  // Saved on each step, because a screen reader's adjustment has no sliding-complete event.
   function handleValueChange(value: number): void {
-    const result = updateSettings({ repeatMs: Math.round(value) });
+    const result = updateSettings({
+      repeatMs: clamp(Math.round(value), MIN_REPEAT_MS, MAX_REPEAT_MS),
+    });
     if (result.isErr()) setFailedSaveCount(failedSaveCount + 1);
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    handleValueChange(repeatMs + (nativeEvent.actionName === 'increment' ? STEP_MS : -STEP_MS));
   }
 
   return (
@@ -34,19 +40,31 @@ export function RepeatSpeedRow(): ReactElement {
       />
       <View style={styles.sliderRow}>
         <AppText variant="caption">Faster</AppText>
-        <Slider
-          key={failedSaveCount}
-          accessibilityLabel="Repeat speed"
-          minimumValue={MIN_REPEAT_MS}
-          maximumValue={MAX_REPEAT_MS}
-          step={STEP_MS}
-          value={repeatMs}
-          onValueChange={handleValueChange}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.guide}
-          thumbTintColor={colors.text}
-          style={styles.slider}
-        />
+        {/* The native slider is not adjustable with VoiceOver. */}
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label="Repeat speed"
+          aria-valuetext={`${repeatMs} ms`}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={handleAccessibilityAction}
+          style={styles.sliderContainer}
+        >
+          <Slider
+            testID="repeat-speed-slider"
+            importantForAccessibility="no"
+            key={failedSaveCount}
+            minimumValue={MIN_REPEAT_MS}
+            maximumValue={MAX_REPEAT_MS}
+            step={STEP_MS}
+            value={repeatMs}
+            onValueChange={handleValueChange}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.guide}
+            thumbTintColor={colors.text}
+            style={styles.slider}
+          />
+        </View>
         <AppText variant="caption">Slower</AppText>
       </View>
     </>
@@ -56,5 +74,6 @@ export function RepeatSpeedRow(): ReactElement {
 const styles = StyleSheet.create({
   labelRow: { minHeight: 0, paddingBottom: 0 },
   sliderRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
-  slider: { flex: 1, height: sizes.touchTarget, marginHorizontal: spacing.md },
+  sliderContainer: { flex: 1, marginHorizontal: spacing.md },
+  slider: { height: sizes.touchTarget },
 });

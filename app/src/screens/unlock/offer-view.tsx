@@ -29,7 +29,7 @@ export function OfferView(): ReactElement {
       icon={SparklesIcon}
       title="Get the full version"
       titleVariant="title"
-      message={`${formattedPrice ?? 'Pay'} once. No subscription, no account.`}
+      message={`${formattedPrice ?? 'Pay'} once.\nNo subscription, no account.`}
       buttons={
         <>
           <AsyncButton label="Buy" onPress={buyFullVersion} />

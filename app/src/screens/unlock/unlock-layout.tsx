@@ -22,9 +22,7 @@ export function UnlockLayout({
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View style={styles.message}>
-          <IllustratedMessage {...messageProps} />
-        </View>
+        <IllustratedMessage {...messageProps} />
         {children}
       </ScrollView>
       <View style={styles.buttons}>{buttons}</View>
@@ -34,6 +32,5 @@ export function UnlockLayout({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl },
-  message: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xs },
   buttons: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
 });

@@ -8,6 +8,7 @@ import {
 } from '@swipe-remote/dev/fakes/database-seed';
 import { createFakePaymentService } from '@swipe-remote/dev/fakes/fake-payment-service';
 import { render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { advanceTime } from './app-time';
 import { registerCleanup } from './cleanup';
@@ -57,9 +58,14 @@ export async function renderApp({ beforeLaunch, ...seed }: RenderAppOptions = {}
   const environment = await createTestEnvironment(seed);
   const { lan, phone, paymentService, openDatabase } = environment;
   const services = { ...lan.services, ...phone.services, paymentService };
+  const onCommit = jest.fn();
 
   async function launchApp(): Promise<void> {
-    render(<App services={services} openDatabase={openDatabase} />);
+    render(
+      <Profiler id="app" onRender={onCommit}>
+        <App services={services} openDatabase={openDatabase} />
+      </Profiler>,
+    );
     await advanceTime(0);
   }
 
@@ -74,6 +80,8 @@ export async function renderApp({ beforeLaunch, ...seed }: RenderAppOptions = {}
 
   return {
     ...environment,
+    /** Called for each React commit. */
+    onCommit,
     /** Terminates the app and launches it again on the same database and network. */
     async restartApp(): Promise<void> {
       await terminateApp();

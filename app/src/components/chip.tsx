@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     ...centered,
     flexDirection: 'row',
     gap: spacing.xs,
-    minHeight: 30,
+    minHeight: 28,
     paddingHorizontal: spacing.md,
     borderRadius: radii.full,
   },

@@ -36,18 +36,20 @@ export function ModalHeader({
   return (
     <HeaderBar>
       <View style={styles.titles}>
-        {title !== undefined && (
-          <AppText variant="heading" role="heading" numberOfLines={1}>
-            {title}
-          </AppText>
-        )}
+        <View style={styles.titleLine}>
+          {title !== undefined && (
+            <AppText variant="heading" role="heading" numberOfLines={1}>
+              {title}
+            </AppText>
+          )}
+          {accessory}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="caption" numberOfLines={1}>
             {subtitle}
           </AppText>
         )}
       </View>
-      {accessory}
       <IconButton icon={XIcon} label="Close" onPress={onClose} />
     </HeaderBar>
   );
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.xl,
   },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
 });

@@ -76,6 +76,6 @@ function getRingStyle({ diameter, fillOpacity, borderOpacity }: Ring, tone: Tone
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'stretch', alignItems: 'center', flexGrow: 1, minHeight: 80, maxHeight: 200 },
+  frame: { alignSelf: 'stretch', alignItems: 'center', flexGrow: 1, minHeight: 72, maxHeight: 200 },
   square: { ...centered, position: 'absolute', height: '100%', aspectRatio: 1 },
 });

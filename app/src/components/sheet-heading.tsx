@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './app-text';
 
@@ -13,7 +14,15 @@ export function SheetHeading({ title, description }: SheetHeadingProps): ReactEl
       <AppText variant="heading" role="heading">
         {title}
       </AppText>
-      {description !== undefined && <AppText color="secondaryText">{description}</AppText>}
+      {description !== undefined && (
+        <AppText color="secondaryText" style={styles.description}>
+          {description}
+        </AppText>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { fontSize: 15 },
+});

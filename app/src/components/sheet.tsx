@@ -54,7 +54,7 @@ export function Sheet({ children, footer, onClose }: SheetProps): ReactElement {
           role="button"
           aria-label="Dismiss"
           onPress={handleBackdropPress}
-          style={[styles.backdrop, { minHeight: top + spacing.xxl }]}
+          style={[styles.backdrop, { minHeight: top + spacing.sm }]}
         />
         <Animated.View style={[styles.sheet, { paddingBottom }, slideStyle]}>
           <View style={styles.handleArea} {...dragResponder.panHandlers}>

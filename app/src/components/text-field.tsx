@@ -47,7 +47,7 @@ export function TextField({
         style={[styles.input, style]}
         {...inputProps}
       />
-      {trailing}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  trailing: { minWidth: spacing.xs },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   input: {

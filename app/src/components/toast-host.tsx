@@ -14,8 +14,8 @@ const TOAST_CONFIG: ToastConfig = {
   info: (params) => <ToastPill {...params} />,
 };
 
-/** Shows toasts under the header of its route. */
-export function ToastHost(): ReactElement | null {
+/** Shows the toasts of one route, below its header or over it. */
+export function ToastHost({ isBelowHeader }: { isBelowHeader: boolean }): ReactElement | null {
   const { top } = useSafeAreaInsets();
   // The library uses whichever host rendered last, which could be one under a modal.
   const isFocused = useIsFocused();
@@ -23,7 +23,11 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <View style={styles.host}>
-      <Toast config={TOAST_CONFIG} type="info" topOffset={top + sizes.header + spacing.md} />
+      <Toast
+        config={TOAST_CONFIG}
+        type="info"
+        topOffset={top + spacing.sm + (isBelowHeader ? sizes.header : 0)}
+      />
     </View>
   );
 }

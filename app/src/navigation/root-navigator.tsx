@@ -71,11 +71,18 @@ export function RootNavigator(): ReactElement {
 }
 
 /** Each route has its own host, because a native modal is drawn over a toast at the root. */
-function renderWithToastHost({ children }: { children: ReactNode }): ReactElement {
+function renderWithToastHost({
+  children,
+  route,
+}: {
+  children: ReactNode;
+  route: { name: string };
+}): ReactElement {
   return (
     <>
       {children}
-      <ToastHost />
+      {/* A modal has a text field below its header. */}
+      <ToastHost isBelowHeader={route.name === 'Tabs'} />
     </>
   );
 }

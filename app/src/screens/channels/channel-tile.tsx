@@ -60,7 +60,7 @@ export function ChannelTile({
         variant="caption"
         color={isRunning ? 'text' : 'secondaryText'}
         isCentered
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={maxFontScales.fixed}
       >
         {channel.name}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { AsyncButton } from '../../components/async-button';
 import { EmptyState } from '../../components/empty-state';
 import { LayoutGridIcon, RefreshCwIcon, ShieldAlertIcon } from '../../components/icons';
+import { useBottomPadding } from '../../components/screen';
+import { spacing } from '../../components/theme';
 import { type AppError, getErrorMessage } from '../../domain/error-messages';
 import type { Player } from '../../domain/player';
 import { useActions } from '../../state/store-context';
@@ -20,6 +22,7 @@ interface ChannelsEmptyStateProps {
 
 export function ChannelsEmptyState({ player, error }: ChannelsEmptyStateProps): ReactElement {
   const { checkStatus, recheckPermission, refreshChannels } = useActions();
+  const marginBottom = useBottomPadding();
 
   async function handleCheckAgain(): Promise<void> {
     if (await recheckPermission()) await refreshChannels(player.id);
@@ -44,15 +47,21 @@ export function ChannelsEmptyState({ player, error }: ChannelsEmptyStateProps): 
   }
   if (error.kind === 'refused') {
     return (
-      <EmptyState
-        icon={ShieldAlertIcon}
-        tone="warning"
-        title={PERMISSION_TITLE}
-        message={PERMISSION_DESCRIPTION}
-      >
-        <PermissionSteps />
-        <AsyncButton label="Check again" onPress={handleCheckAgain} />
-      </EmptyState>
+      <>
+        <EmptyState
+          icon={ShieldAlertIcon}
+          tone="warning"
+          title={PERMISSION_TITLE}
+          message={PERMISSION_DESCRIPTION}
+        >
+          <PermissionSteps />
+        </EmptyState>
+        <AsyncButton
+          label="Check again"
+          onPress={handleCheckAgain}
+          style={{ marginBottom, marginTop: spacing.md, marginHorizontal: spacing.xl }}
+        />
+      </>
     );
   }
 

@@ -11,7 +11,7 @@ import { useSelector } from '../../state/store-context';
 import { useRootNavigation } from '../routes';
 
 /** Shows what the user must fix before the active player can be controlled, if anything. */
-export function ConnectionBanner({ style }: { style: ViewStyle }): ReactElement | null {
+export function ConnectionBanner({ style }: { style?: ViewStyle }): ReactElement | null {
   const navigation = useRootNavigation();
   const status = useSelector(selectConnectionStatus);
   if (status === 'offline') return <WifiBanner style={style} />;
@@ -33,7 +33,7 @@ export function ConnectionBanner({ style }: { style: ViewStyle }): ReactElement 
   );
 }
 
-export function WifiBanner({ style }: { style: ViewStyle }): ReactElement {
+export function WifiBanner({ style }: { style?: ViewStyle }): ReactElement {
   return (
     <View style={style}>
       <Banner icon={WifiOffIcon} tone="warning" message={getErrorMessage({ kind: 'no-wifi' })} />

@@ -5,7 +5,7 @@ import { AppText } from '../../components/app-text';
 import { getCircleStyle, getTint, maxFontScales, spacing } from '../../components/theme';
 import { CONTROL_REFUSED_MESSAGE } from '../../domain/error-messages';
 
-export const PERMISSION_TITLE = 'Let this phone control your TV';
+export const PERMISSION_TITLE = 'Let this phone control your\u00a0TV';
 export const PERMISSION_DESCRIPTION = `${CONTROL_REFUSED_MESSAGE}. With the TV's own remote:`;
 
 export function PermissionSteps(): ReactElement {

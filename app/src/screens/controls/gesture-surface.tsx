@@ -16,8 +16,10 @@ import { FingerGlow } from './finger-glow';
 import { Guides } from './guides';
 import { KeyChip } from './key-chip';
 import { SecondaryOverlay } from './secondary-overlay';
-import { SurfaceCard } from './surface-card';
+import { type Size, SurfaceCard } from './surface-card';
 import { useGestures } from './use-gestures';
+
+const CAPTION_HEIGHT_DP = 38;
 
 interface GestureSurfaceProps {
   /** Must be stable: a new function cancels the touch in progress. */
@@ -44,6 +46,12 @@ export function GestureSurface({
   const cardRef = useRef<View>(null);
   const caption = isOverlayOpen ? overlayHint : hint;
 
+  /** Excludes the caption's height on both sides, so that the drawing stays centred. */
+  function getDrawingArea({ width, height }: Size): Size {
+    const captionHeight = overlayHint === undefined ? 0 : CAPTION_HEIGHT_DP;
+    return { width, height: Math.max(height - 2 * captionHeight, 0) };
+  }
+
   // Measured at each touch, because a banner or the keyboard moves the card.
   function handleResponderGrant(event: GestureResponderEvent): void {
     responderHandlers.onResponderGrant?.(event);
@@ -63,14 +71,17 @@ export function GestureSurface({
           <View style={styles.feedback}>
             {showArrows && !isOverlayOpen && (
               <Guides
-                cardSize={cardSize}
+                areaSize={getDrawingArea(cardSize)}
                 highlightedKey={lastKey}
                 highlightOpacity={motion.keyHighlightOpacity}
               />
             )}
             <FingerGlow motion={motion} />
             {isOverlayOpen && (
-              <SecondaryOverlay cardSize={cardSize} aimedDirection={motion.aimedDirection} />
+              <SecondaryOverlay
+                areaSize={getDrawingArea(cardSize)}
+                aimedDirection={motion.aimedDirection}
+              />
             )}
             {lastKey && <KeyChip remoteKey={lastKey} opacity={motion.keyHighlightOpacity} />}
             {isEnabled && caption !== undefined && (
@@ -94,5 +105,5 @@ export function GestureSurface({
 const styles = StyleSheet.create({
   // A touch is lost if its target unmounts, so nothing that comes and goes may be a target.
   feedback: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
-  caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xl },
+  caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -10,17 +10,20 @@ import { RadialSlot } from './radial-slot';
 import type { Size } from './surface-card';
 
 const MAX_RADIUS_DP = 128;
+const RADIUS_RATIO = 0.35;
 
 interface GuidesProps {
-  cardSize: Size;
+  areaSize: Size;
   highlightedKey: RemoteKey | null;
   highlightOpacity: SharedValue<number>;
 }
 
 /** The four arrows and the centre dot. They take no touches. */
-export function Guides({ cardSize, highlightedKey, highlightOpacity }: GuidesProps): ReactElement {
-  const radius = Math.min(MAX_RADIUS_DP, cardSize.width * 0.36, cardSize.height * 0.3);
-  const arrowSize = 16 + radius / 8;
+export function Guides({ areaSize, highlightedKey, highlightOpacity }: GuidesProps): ReactElement {
+  const radiusX = Math.min(MAX_RADIUS_DP, areaSize.width * RADIUS_RATIO);
+  const radiusY = Math.min(MAX_RADIUS_DP, areaSize.height * RADIUS_RATIO);
+  const radii = { Up: radiusY, Down: radiusY, Left: radiusX, Right: radiusX };
+  const arrowSize = 16 + radiusY / 8;
   const highlightStyle = useAnimatedStyle(() => ({
     opacity: highlightOpacity.get(),
     transform: [{ scale: 1 + 0.3 * highlightOpacity.get() }],
@@ -28,14 +31,14 @@ export function Guides({ cardSize, highlightedKey, highlightOpacity }: GuidesPro
 
   return (
     <View testID="guide-arrows" style={styles.guides}>
-      <View style={[styles.centerRing, getCircleStyle(radius / 2)]}>
+      <View style={[styles.centerRing, getCircleStyle(radiusY / 2)]}>
         <View style={styles.dot} />
         {highlightedKey === 'Select' && (
           <Animated.View style={[styles.dot, styles.highlightedDot, highlightStyle]} />
         )}
       </View>
       {DIRECTIONS.map((direction) => (
-        <RadialSlot key={direction} direction={direction} radius={radius}>
+        <RadialSlot key={direction} direction={direction} radius={radii[direction]}>
           <Icon glyph={KEY_APPEARANCE[direction].icon} color="guide" size={arrowSize} />
           {highlightedKey === direction && (
             <Animated.View style={[StyleSheet.absoluteFill, highlightStyle]}>

@@ -29,21 +29,21 @@ import type { Size } from './surface-card';
 
 const RADIUS_DP = 108;
 const OPTION_DIAMETER_DP = 86;
-/** The card size at which the overlay and its caption fit without scaling. */
-const FULL_SIZE: Size = { width: 326, height: 400 };
+/** The area in which the overlay fits without scaling. */
+const FULL_SIZE: Size = { width: 326, height: 310 };
 const MIN_SCALE = 0.3;
 const HIGHLIGHT_TIMING = { duration: 80 };
 
 interface SecondaryOverlayProps {
-  cardSize: Size;
+  areaSize: Size;
   aimedDirection: SharedValue<Direction | null>;
 }
 
 export function SecondaryOverlay({
-  cardSize,
+  areaSize,
   aimedDirection,
 }: SecondaryOverlayProps): ReactElement {
-  const fitScale = Math.min(cardSize.width / FULL_SIZE.width, cardSize.height / FULL_SIZE.height);
+  const fitScale = Math.min(areaSize.width / FULL_SIZE.width, areaSize.height / FULL_SIZE.height);
   const progress = useMountProgress(durationsMs.fast);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ModalHeader } from '../../components/headers';
 import { KeyboardAvoider } from '../../components/keyboard-avoider';
 import { Screen } from '../../components/screen';
 import { spacing } from '../../components/theme';
+import type { KeyCommand } from '../../domain/keys';
+import { selectConnectionStatus } from '../../state/connection/selectors';
 import { selectActivePlayer } from '../../state/players/selectors';
 import { selectIsButtonMode } from '../../state/settings/selectors';
 import { useSelector } from '../../state/store-context';
@@ -29,7 +31,6 @@ export function KeyboardScreen(): ReactElement {
           subtitle={player && `Typing on ${player.name}`}
           onClose={closeModal}
         />
-        <ConnectionBanner style={styles.banner} />
         {player ? <TextEditor key={player.id} playerId={player.id} /> : <NoPlayerState />}
       </Screen>
     </KeyboardAvoider>
@@ -37,7 +38,6 @@ export function KeyboardScreen(): ReactElement {
 }
 
 function TextEditor({ playerId }: { playerId: string }): ReactElement {
-  const isButtonMode = useSelector(selectIsButtonMode);
   const { text, hasFailed, synchronizer, changeText, sendCommand } = useLiveText(playerId);
 
   // After a failure the player holds incomplete text, which Enter must not submit.
@@ -54,11 +54,7 @@ function TextEditor({ playerId }: { playerId: string }): ReactElement {
         onChangeText={changeText}
         onSubmit={handleSubmit}
       />
-      {isButtonMode ? (
-        <NavigationButtons onCommand={sendCommand} />
-      ) : (
-        <GestureSurface onCommand={sendCommand} style={styles.surface} />
-      )}
+      <NavigationArea onCommand={sendCommand} />
       <EditingBar
         hasFailed={hasFailed}
         onClear={synchronizer.clearText}
@@ -69,8 +65,23 @@ function TextEditor({ playerId }: { playerId: string }): ReactElement {
   );
 }
 
+/** A banner replaces the controls, because both do not fit above a small phone's keyboard. */
+function NavigationArea({ onCommand }: { onCommand: (command: KeyCommand) => void }): ReactElement {
+  const isButtonMode = useSelector(selectIsButtonMode);
+  const status = useSelector(selectConnectionStatus);
+
+  if (status === 'offline' || status === 'needsPermission') {
+    return (
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <ConnectionBanner />
+      </ScrollView>
+    );
+  }
+  if (isButtonMode) return <NavigationButtons onCommand={onCommand} />;
+  return <GestureSurface onCommand={onCommand} style={styles.surface} />;
+}
+
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.xl },
-  editor: { flex: 1, gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+  editor: { flex: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
   surface: { flex: 1 },
 });

@@ -22,8 +22,8 @@ export function FoundPlayerRow({ player }: { player: DiscoveredPlayer }): ReactE
       <PressableRow onPress={handlePress}>
         <PlayerSummary
           title={defaultName}
-          details={[`${hardware.modelName} · ${player.address.ip}`]}
-          formFactor={hardware.formFactor}
+          hardware={hardware}
+          ip={player.address.ip}
           trailing={<Chip label="Add" tone="accent" />}
         />
       </PressableRow>

@@ -14,8 +14,8 @@ import type { Player } from '../../domain/player';
 import { parsePlayerName } from '../../domain/player-name';
 import { selectPlayer } from '../../state/players/selectors';
 import { useActions, useSelector } from '../../state/store-context';
+import { FormSheet } from '../form-sheet';
 import { type RootStackParamList, useCloseModal } from '../routes';
-import { SingleFieldForm } from '../single-field-form';
 import { PlayerSummary } from './player-summary';
 
 type Step = 'menu' | 'rename' | 'delete';
@@ -29,11 +29,11 @@ export function PlayerOptionsSheet({ route }: PlayerOptionsSheetProps): ReactEle
   const player = useSelector((state) => selectPlayer(state, route.params.playerId));
   const [step, setStep] = useState<Step>('menu');
   if (!player) return null;
+  if (step === 'rename') return <RenameForm player={player} onDone={closeModal} />;
 
   return (
     <Sheet onClose={closeModal}>
       {step === 'menu' && <Menu player={player} onSelect={setStep} />}
-      {step === 'rename' && <RenameForm player={player} onDone={closeModal} />}
       {step === 'delete' && <DeleteConfirmation player={player} onDone={closeModal} />}
     </Sheet>
   );
@@ -48,12 +48,7 @@ function Menu({
 }): ReactElement {
   return (
     <>
-      <PlayerSummary
-        title={player.name}
-        details={[`${player.modelName} · ${player.ip}`]}
-        formFactor={player.formFactor}
-        style={styles.summary}
-      />
+      <PlayerSummary title={player.name} hardware={player} ip={player.ip} style={styles.summary} />
       <Card style={styles.menu}>
         <PressableRow onPress={() => onSelect('rename')}>
           <ListRow title="Rename" leading={<Icon glyph={PencilIcon} color="secondaryText" />} />
@@ -78,22 +73,21 @@ interface StepProps {
 function RenameForm({ player, onDone }: StepProps): ReactElement {
   const { renamePlayer } = useActions();
   return (
-    <>
-      <SheetHeading title="Rename player" description="The name is only used on this phone." />
-      <SingleFieldForm
-        label="Player name"
-        initialValue={player.name}
-        inputProps={{
-          autoCapitalize: 'words',
-          placeholder: 'Player name',
-          selectTextOnFocus: true,
-        }}
-        submitLabel="Save"
-        parseInput={parsePlayerName}
-        onSubmit={(name) => renamePlayer(player, name)}
-        onSuccess={onDone}
-      />
-    </>
+    <FormSheet
+      title="Rename player"
+      description="Only this phone uses the name."
+      label="Player name"
+      initialValue={player.name}
+      inputProps={{
+        autoCapitalize: 'words',
+        placeholder: 'Player name',
+        selectTextOnFocus: true,
+      }}
+      submitLabel="Save"
+      parseInput={parsePlayerName}
+      onSubmit={(name) => renamePlayer(player, name)}
+      onSuccess={onDone}
+    />
   );
 }
 

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconGlyph } from '../../components/icon';
 import { IconTile } from '../../components/icon-tile';
 import { CheckIcon, HardDriveIcon, HdmiPortIcon, TvMinimalIcon } from '../../components/icons';
 import { ListRow, type ListRowProps } from '../../components/list-row';
-import type { FormFactor } from '../../domain/player';
+import { iconSizes } from '../../components/theme';
+import { useIsNarrowLayout } from '../../components/use-is-narrow-layout';
+import type { FormFactor, PlayerHardware } from '../../domain/player';
 
 const FORM_FACTOR_ICONS: Record<FormFactor, IconGlyph> = {
   tv: TvMinimalIcon,
@@ -12,22 +15,37 @@ const FORM_FACTOR_ICONS: Record<FormFactor, IconGlyph> = {
   box: HardDriveIcon,
 };
 
-interface PlayerSummaryProps extends ListRowProps {
-  formFactor: FormFactor;
+interface PlayerSummaryProps extends Pick<ListRowProps, 'title' | 'trailing' | 'style'> {
+  hardware: PlayerHardware;
+  ip?: string;
+  lastSeen?: string;
   isActive?: boolean;
 }
 
 /** A list row with the player's icon, and a tick if it is the active one. */
 export function PlayerSummary({
-  formFactor,
+  hardware,
+  ip,
+  lastSeen,
   isActive = false,
   ...rowProps
 }: PlayerSummaryProps): ReactElement {
+  const separator = useIsNarrowLayout() ? '\n' : ' · ';
+  const identity = ip === undefined ? hardware.modelName : hardware.modelName + separator + ip;
+
   return (
     <ListRow
-      leading={<IconTile icon={FORM_FACTOR_ICONS[formFactor]} isAccented={isActive} />}
-      trailing={isActive && <Icon glyph={CheckIcon} color="accent" size={22} />}
+      details={lastSeen === undefined ? [identity] : [identity, lastSeen]}
+      leading={<IconTile icon={FORM_FACTOR_ICONS[hardware.formFactor]} isAccented={isActive} />}
+      trailing={
+        <View style={styles.tick}>{isActive && <Icon glyph={CheckIcon} color="accent" />}</View>
+      }
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Reserved in every row, so that no text wraps differently when the tick moves.
+  tick: { width: iconSizes.md },
+});

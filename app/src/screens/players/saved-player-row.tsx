@@ -27,8 +27,9 @@ export function SavedPlayerRow({ player }: { player: Player }): ReactElement {
       <PressableRow role="radio" aria-checked={isActive} onPress={() => activatePlayer(player.id)}>
         <PlayerSummary
           title={player.name}
-          details={[`${player.modelName} · ${player.ip}`, lastSeen]}
-          formFactor={player.formFactor}
+          hardware={player}
+          ip={player.ip}
+          lastSeen={lastSeen}
           isActive={isActive}
           style={styles.summary}
         />

@@ -27,7 +27,7 @@ const SCAN_MESSAGES: Record<ScanOutcome, IllustratedMessageProps> = {
     icon: RadarIcon,
     isPulsing: true,
     title: 'Looking for players',
-    message: 'This takes a few seconds. Each player appears as soon as it answers.',
+    message: 'Each player on your Wi-Fi appears as soon as it answers.',
   },
   nothingFound: {
     icon: RadarIcon,

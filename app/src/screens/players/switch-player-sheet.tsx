@@ -28,7 +28,7 @@ export function SwitchPlayerSheet(): ReactElement {
     >
       <SheetHeading title="Switch player" />
       <View style={styles.list}>
-        {players.map(({ id, name, modelName, formFactor }) => (
+        {players.map(({ id, name, ...hardware }) => (
           <PressableRow
             key={id}
             role="radio"
@@ -37,8 +37,7 @@ export function SwitchPlayerSheet(): ReactElement {
           >
             <PlayerSummary
               title={name}
-              details={[modelName]}
-              formFactor={formFactor}
+              hardware={hardware}
               isActive={id === activePlayerId}
               style={styles.row}
             />

@@ -14,6 +14,7 @@ import {
   radii,
   spacing,
 } from '../../components/theme';
+import { useIsNarrowLayout } from '../../components/use-is-narrow-layout';
 import { SWIPE_THRESHOLD_DP } from '../../domain/swipe-geometry';
 import { selectIsUnlocked } from '../../state/purchase/selectors';
 import { useSelector } from '../../state/store-context';
@@ -37,6 +38,7 @@ interface FeatureButtonProps {
 function FeatureButton({ feature, icon }: FeatureButtonProps): ReactElement {
   const navigation = useRootNavigation();
   const isUnlocked = useSelector(selectIsUnlocked);
+  const hasRoomForIcon = !useIsNarrowLayout() || isUnlocked;
   return (
     <Pressable
       role="button"
@@ -45,7 +47,7 @@ function FeatureButton({ feature, icon }: FeatureButtonProps): ReactElement {
       onPress={() => navigation.navigate(isUnlocked ? feature : 'Unlock')}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Icon glyph={icon} color="accent" />
+      {hasRoomForIcon && <Icon glyph={icon} color="accent" />}
       <AppText
         variant="label"
         numberOfLines={1}

@@ -43,7 +43,7 @@ export function OfferView(): ReactElement {
       <Card>
         <ListRow
           title="Keyboard"
-          details={['Type searches and passwords']}
+          details={['Type searches and sign-ins']}
           leading={<IconTile icon={KeyboardIcon} />}
         />
         <ListRow

@@ -36,7 +36,7 @@ export function PendingView(): ReactElement {
     >
       <Card>
         <ListRow
-          title="Payment reference"
+          title="Your reference"
           titleColor="secondaryText"
           trailing={
             <AppText variant="label" selectable>

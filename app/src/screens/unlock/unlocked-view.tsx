@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     paddingHorizontal: spacing.xs,
   },
-  code: { fontSize: 20, letterSpacing: 0.4 },
+  code: { fontSize: 19, letterSpacing: 0.2 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { minHeight: sizes.touchTarget },
 });

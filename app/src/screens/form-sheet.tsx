@@ -5,11 +5,16 @@ import type { TextInputProps } from 'react-native';
 
 import { AppText } from '../components/app-text';
 import { Button } from '../components/button';
+import { Sheet } from '../components/sheet';
+import { SheetHeading } from '../components/sheet-heading';
 import { TextField } from '../components/text-field';
 import { type AppError, getErrorMessage } from '../domain/error-messages';
+import { useCloseModal } from './routes';
 import { useAnnouncement } from './use-announcement';
 
-interface SingleFieldFormProps {
+interface FormSheetProps {
+  title: string;
+  description: string;
   label: string;
   initialValue?: string;
   inputProps: TextInputProps;
@@ -20,7 +25,10 @@ interface SingleFieldFormProps {
   onSuccess: () => void;
 }
 
-export function SingleFieldForm({
+/** A sheet with one validated field and its submit button. */
+export function FormSheet({
+  title,
+  description,
   label,
   initialValue = '',
   inputProps,
@@ -28,7 +36,8 @@ export function SingleFieldForm({
   parseInput,
   onSubmit,
   onSuccess,
-}: SingleFieldFormProps): ReactElement {
+}: FormSheetProps): ReactElement {
+  const closeModal = useCloseModal();
   const form = useForm({
     defaultValues: { input: initialValue },
     // The same value can succeed on a second attempt, once the player or server answers.
@@ -52,7 +61,11 @@ export function SingleFieldForm({
   }
 
   return (
-    <>
+    <Sheet
+      onClose={closeModal}
+      footer={<Button label={submitLabel} isBusy={isSubmitting} onPress={handleSubmit} />}
+    >
+      <SheetHeading title={title} description={description} />
       <form.Field name="input">
         {(field) => (
           <TextField
@@ -72,7 +85,6 @@ export function SingleFieldForm({
           {errorMessage}
         </AppText>
       )}
-      <Button label={submitLabel} isBusy={isSubmitting} onPress={handleSubmit} />
-    </>
+    </Sheet>
   );
 }

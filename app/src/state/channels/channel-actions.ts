@@ -27,8 +27,9 @@ export function createChannelActions(
   runCommand: RunCommand,
 ): ChannelActions {
   const { database, getState, setState } = context;
-  const { ecpClient } = context.services;
+  const { ecpClient, monitoring } = context.services;
   let latestRefreshId = 0;
+  let latestRunningChannelRequestId = 0;
 
   function updateChannelList(playerId: string, changes: Partial<ChannelList>): void {
     const state = getState();
@@ -51,12 +52,20 @@ export function createChannelActions(
     return isValid ? result : err({ kind: 'unreachable' });
   }
 
+  /** Treats an unreadable cache as empty, since the player can supply the list again. */
+  function readCachedChannels(playerId: string): Channel[] {
+    try {
+      return listChannels(database, playerId);
+    } catch (error) {
+      monitoring.reportError(error);
+      return [];
+    }
+  }
+
   function storeChannels(playerId: string, installedChannels: InstalledChannel[]): Channel[] {
+    // A launch during this refresh is in the database, and not in the store.
     const launchTimes = new Map(
-      selectChannelList(getState(), playerId).channels.map(({ channelId, launchedAt }) => [
-        channelId,
-        launchedAt,
-      ]),
+      readCachedChannels(playerId).map(({ channelId, launchedAt }) => [channelId, launchedAt]),
     );
     const fetchedAt = new Date().toISOString();
     const channels = installedChannels.map((channel) => ({
@@ -71,7 +80,10 @@ export function createChannelActions(
   }
 
   async function refreshRunningChannel(playerId: string): Promise<void> {
+    const requestId = tracker.createRequestId();
+    latestRunningChannelRequestId = requestId;
     const result = await queryPlayer(playerId, ecpClient.getRunningChannelId);
+    if (requestId !== latestRunningChannelRequestId) return;
     updateChannelList(playerId, { runningChannelId: result.unwrapOr(null) });
   }
 
@@ -96,7 +108,7 @@ export function createChannelActions(
   }
 
   async function loadChannels(playerId: string): Promise<void> {
-    const channels = listChannels(database, playerId);
+    const channels = readCachedChannels(playerId);
     const isLoading = !isCacheFresh(channels);
     updateChannelList(playerId, { channels, runningChannelId: null, isLoading, error: null });
     await (isLoading ? refreshChannels(playerId) : refreshRunningChannel(playerId));

@@ -64,7 +64,8 @@ export function createPurchaseActions(context: ActionContext): PurchaseActions {
     const { status, purchaseCode, paymentRef, refusalReason: reason, formattedPrice } = response;
     const result = saveEntitlement(context, { status, purchaseCode, paymentRef });
     updatePurchase({ formattedPrice, error: reason ? { kind: 'request-rejected', reason } : null });
-    if (result.isOk() && status !== 'pending') stopPolling();
+    // Also after a failed write, which each further poll would repeat. Retry check saves again.
+    if (status !== 'pending') stopPolling();
     return result;
   }
 
@@ -87,6 +88,12 @@ export function createPurchaseActions(context: ActionContext): PurchaseActions {
     else if (getState().entitlement.status === 'pending') toaster.showInfo('No payment yet');
   }
 
+  /** Only the locked state has a banner for `purchase.error`. */
+  function showBuyError(error: AppError): void {
+    if (getState().entitlement.status === 'pending') toaster.showError(error);
+    else updatePurchase({ error });
+  }
+
   async function buyFullVersion(): Promise<void> {
     discardPendingResponses();
     const result = await paymentService.startPurchase(installId);
@@ -94,8 +101,11 @@ export function createPurchaseActions(context: ActionContext): PurchaseActions {
     // A check that started during this request may have been answered before the purchase existed.
     discardPendingResponses();
 
-    updatePurchase({ error: result.isErr() ? result.error : null });
-    if (result.isErr()) return;
+    if (result.isErr()) {
+      showBuyError(result.error);
+      return;
+    }
+    updatePurchase({ error: null });
     if (saveEntitlement(context, { status: 'pending', ...result.value }).isErr()) return;
     startPolling();
     await openCheckout();

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 import { selectIsReviewPromptDue } from '../../state/review/selectors';
-import { useActions, useSelector } from '../../state/store-context';
+import { useActions, useAppStore, useSelector } from '../../state/store-context';
 import { useRootNavigation } from '../routes';
 import { useIsScreenVisible } from '../use-is-screen-visible';
 
@@ -13,6 +13,7 @@ type TouchObservers = Pick<ViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCa
 /** Opens the review prompt once it is due and the view with the returned props is idle for 2 s. */
 export function useReviewPrompt(): TouchObservers {
   const navigation = useRootNavigation();
+  const { store } = useAppStore();
   const { markReviewPromptShown } = useActions();
   const isDue = useSelector(selectIsReviewPromptDue);
   const isVisible = useIsScreenVisible();
@@ -31,8 +32,15 @@ export function useReviewPrompt(): TouchObservers {
 
   useEffect(() => {
     restartIdleTimer();
-    return () => clearTimeout(timerRef.current);
-  }, [restartIdleTimer]);
+    // A screen reader or a switch device presses buttons without touch events.
+    const unsubscribe = store.subscribe((state, previousState) => {
+      if (state.commandLog !== previousState.commandLog) restartIdleTimer();
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timerRef.current);
+    };
+  }, [restartIdleTimer, store]);
 
   function handleTouchChange({ nativeEvent }: GestureResponderEvent): void {
     isTouchedRef.current = nativeEvent.touches.length > 0;

@@ -15,11 +15,13 @@ export function createToaster(screenReader: ScreenReader): Toaster {
   let lastToast = { message: '', hiddenAtMs: 0 };
 
   function showToast(type: 'error' | 'info', message: string): void {
-    if (message === lastToast.message && performance.now() < lastToast.hiddenAtMs) return;
-
-    lastToast = { message, hiddenAtMs: performance.now() + TOAST_DURATION_MS };
-    Toast.show({ type, text1: message, visibilityTime: TOAST_DURATION_MS });
-    screenReader.announceMessage(message);
+    const nowMs = performance.now();
+    if (message !== lastToast.message || nowMs >= lastToast.hiddenAtMs) {
+      lastToast = { message, hiddenAtMs: nowMs + TOAST_DURATION_MS };
+      screenReader.announceMessage(message);
+    }
+    // A repeat is shown for the remaining time, because navigation unmounts the visible toast.
+    Toast.show({ type, text1: message, visibilityTime: lastToast.hiddenAtMs - nowMs });
   }
 
   return {

@@ -1,15 +1,15 @@
-import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../components/icon';
 import { centered, type ColorName, controlStates } from '../../components/theme';
-import { REPEAT_DELAY_MS, startKeyRepeat } from '../../domain/key-repeat';
-import { isRepeatableKey, type KeyCommand, type RemoteKey } from '../../domain/keys';
+import { REPEAT_DELAY_MS } from '../../domain/key-repeat';
+import type { KeyCommand, RemoteKey } from '../../domain/keys';
 import { SWIPE_THRESHOLD_DP } from '../../domain/swipe-geometry';
 import { selectHasLocalNetwork } from '../../state/connection/selectors';
 import { useSelector } from '../../state/store-context';
 import { KEY_APPEARANCE } from './key-appearance';
-import { useTouchInterruption } from './use-touch-interruption';
+import { useKeyPress } from './use-key-press';
 
 interface KeyButtonProps {
   remoteKey: RemoteKey;
@@ -36,16 +36,7 @@ export function KeyButton({
   children,
 }: KeyButtonProps): ReactElement {
   const isEnabled = useSelector(selectHasLocalNetwork);
-  const repeatMs = useSelector((state) => state.appState.repeatMs);
-  const stopRepeatRef = useRef<() => void>(null);
-  const stopRepeat = useCallback(() => stopRepeatRef.current?.(), []);
-  useTouchInterruption(stopRepeat);
-
-  function handleLongPress(): void {
-    const timing = { delayMs: repeatMs, repeatMs };
-    stopRepeatRef.current = startKeyRepeat(timing, () => onCommand({ key, isRepeat: true }));
-    onCommand({ key, isRepeat: false });
-  }
+  const pressHandlers = useKeyPress(key, onCommand);
 
   const { label, icon } = KEY_APPEARANCE[key];
   return (
@@ -55,9 +46,7 @@ export function KeyButton({
       disabled={!isEnabled}
       pressRetentionOffset={SWIPE_THRESHOLD_DP}
       delayLongPress={REPEAT_DELAY_MS}
-      onPress={() => onCommand({ key, isRepeat: false })}
-      onLongPress={isRepeatableKey(key) ? handleLongPress : undefined}
-      onPressOut={stopRepeat}
+      {...pressHandlers}
       style={({ pressed }) => [
         centered,
         style,

@@ -4,6 +4,7 @@ import type {
   NativeTouchEvent,
 } from 'react-native';
 
+import { REPEAT_DELAY_MS } from '../../domain/key-repeat';
 import { hasReachedSwipeThreshold, type Point } from '../../domain/swipe-geometry';
 import type { TouchListener } from '../../domain/touch-listener';
 
@@ -19,6 +20,7 @@ interface Finger {
 export function createResponderHandlers(listeners: TouchListener[]): GestureResponderHandlers {
   /** Where each finger inside the view landed, including those on a button. */
   let touchDowns: Finger[] = [];
+  let firstTouchDownAtMs = 0;
   /** The fingers that `listeners` currently know. */
   const reportedFingerIds = new Set<number>();
 
@@ -28,8 +30,14 @@ export function createResponderHandlers(listeners: TouchListener[]): GestureResp
     const heldFingers = touchDowns.filter(
       ({ id }) => findFinger(currentFingers, id) && !findFinger(newFingers, id),
     );
+    if (heldFingers.length === 0) firstTouchDownAtMs = performance.now();
     touchDowns = [...heldFingers, ...newFingers];
     return false;
+  }
+
+  /** A held button may have sent its key, so a further finger starts no two-finger tap. */
+  function isButtonHeld(): boolean {
+    return touchDowns.length > 1 && performance.now() - firstTouchDownAtMs >= REPEAT_DELAY_MS;
   }
 
   function hasStartedSwipe({ nativeEvent }: GestureResponderEvent): boolean {
@@ -50,7 +58,7 @@ export function createResponderHandlers(listeners: TouchListener[]): GestureResp
 
   return {
     onStartShouldSetResponderCapture: recordTouchDowns,
-    onStartShouldSetResponder: () => true,
+    onStartShouldSetResponder: () => !isButtonHeld(),
     onMoveShouldSetResponderCapture: hasStartedSwipe,
     onResponderTerminationRequest: () => false,
     onResponderGrant: () => {

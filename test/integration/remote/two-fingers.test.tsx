@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime } from '../../support/app-time';
+import { performTwoFingerSwipe, performTwoFingerTap, startTouch } from '../../support/gestures';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+
+test('sends only Play for a two-finger tap', async () => {
+  const { tv } = await renderApp({ players: [SAVED_TV] });
+
+  await performTwoFingerTap();
+
+  expect(tv.receivedKeys).toEqual(['Play']);
+});
+
+test.each([
+  ['the surface', () => screen.getByTestId('gesture-surface')],
+  ['a button', () => screen.getByRole('button', { name: 'Mute' })],
+])('sends only Play when the fingers land on %s and lift 40 ms apart', async (_name, getTarget) => {
+  const { tv } = await renderApp({ players: [SAVED_TV] });
+
+  const touch = await startTouch({ target: getTarget() });
+  await advanceTime(40);
+  await touch.addSecondFinger();
+  await advanceTime(40);
+  await touch.liftFirstFinger();
+  await advanceTime(40);
+  await touch.endTouch();
+
+  expect(tv.receivedKeys).toEqual(['Play']);
+});
+
+test('sends each two-finger swipe, also to a player without volume control', async () => {
+  const { stick } = await renderApp({ players: [SAVED_STICK] });
+
+  await performTwoFingerSwipe('Left');
+  await performTwoFingerSwipe('Right');
+  await performTwoFingerSwipe('Up');
+  await performTwoFingerSwipe('Down');
+
+  expect(stick.receivedKeys).toEqual(['Rev', 'Fwd', 'VolumeUp', 'VolumeDown']);
+});
+
+test('ignores a second finger that lands after a held button has sent its key', async () => {
+  const { tv } = await renderApp({ players: [SAVED_TV] });
+  const touch = await startTouch({ target: screen.getByRole('button', { name: 'Volume up' }) });
+  await advanceTime(400);
+
+  await touch.addSecondFinger();
+  await touch.endTouch();
+
+  expect(tv.receivedKeys).toEqual(['VolumeUp']);
+});

@@ -44,6 +44,7 @@ export function subscribeToSystemEvents({ store, actions, services }: AppStore):
 
     const wasScanning = getState().scan.phase === 'scanning';
     actions.cancelSearch();
+    if (networkStatus.hasLocalNetwork) actions.resetReachability();
     setState({ networkStatus });
     if (wasScanning) void actions.startScan();
     void actions.checkStatus();

@@ -53,7 +53,8 @@ export function createCommandRunner(
     const isLatest = tracker.updateConnection(player.id, requestId, changes);
     if (!isLatest || getState().appState.activePlayerId !== player.id) return;
 
-    notifyFailure(context, result.error);
+    const { hasLocalNetwork } = getState().networkStatus;
+    notifyFailure(context, hasLocalNetwork ? result.error : { kind: 'no-wifi' });
     if (changes.reachability === 'unreachable') search.recoverAddress(player);
   }
 

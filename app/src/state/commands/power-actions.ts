@@ -1,7 +1,6 @@
 import type { Player } from '../../domain/player';
 import type { ActionContext } from '../action-context';
 import type { ConnectionTracker } from '../connection/connection-tracker';
-import { selectConnectionStatus } from '../connection/selectors';
 import type { StatusActions } from '../connection/status-actions';
 import type { PlayerSearch } from '../players/player-search';
 import { selectActivePlayer } from '../players/selectors';
@@ -10,6 +9,8 @@ import type { KeyActions } from './key-actions';
 
 const WAKE_POLL_INTERVAL_MS = 1000;
 const WAKE_POLL_COUNT = 20;
+/** Timers pause in the background, and a wake must not turn the TV on when they resume later. */
+const WAKE_EXPIRY_MS = 60_000;
 
 type WakeOutcome = 'awake' | 'timeout' | 'cancelled';
 
@@ -30,6 +31,8 @@ export function createPowerActions(
   { tracker, search, status, keys }: Dependencies,
 ): PowerActions {
   const { services, getState, setState } = context;
+  /** A second toggle during the first could turn the TV off as soon as it is on. */
+  const pendingPlayerIds = new Set<string>();
 
   /** Returns the current record, or nothing once another player is active or Wi-Fi is lost. */
   function getControlledPlayer(playerId: string): Player | undefined {
@@ -46,6 +49,7 @@ export function createPowerActions(
 
   /** Polls overlap, because a request to a sleeping TV takes longer than the interval. */
   function waitUntilAwake(playerId: string): Promise<WakeOutcome> {
+    const expiresAtMs = Date.now() + WAKE_EXPIRY_MS;
     let timer: ReturnType<typeof setInterval>;
     let pollCount = 0;
 
@@ -53,7 +57,7 @@ export function createPowerActions(
       async function pollPlayer(): Promise<void> {
         const player = getControlledPlayer(playerId);
         pollCount += 1;
-        if (!player) resolve('cancelled');
+        if (!player || Date.now() > expiresAtMs) resolve('cancelled');
         else if (pollCount > WAKE_POLL_COUNT) resolve('timeout');
         else if (await probePlayer(player)) resolve('awake');
       }
@@ -69,7 +73,7 @@ export function createPowerActions(
     const { subnet } = getState().networkStatus;
     if (macAddress) void services.sendMagicPacket({ macAddress, playerIp, subnet });
     search.recoverAddress(player);
-    return (await status.queryStatus(player)) !== null;
+    return (await status.queryStatus(player)).isOk();
   }
 
   async function wakePlayer(playerId: string): Promise<void> {
@@ -82,12 +86,19 @@ export function createPowerActions(
 
   async function togglePower(): Promise<void> {
     const player = selectActivePlayer(getState());
-    if (!player || selectConnectionStatus(getState()) === 'waking') return;
+    if (!player || pendingPlayerIds.has(player.id)) return;
 
+    pendingPlayerIds.add(player.id);
     playHaptic(context, 'command');
-    const deviceInfo = await status.queryStatus(player);
-    if (deviceInfo) await sendPowerKey(player.id, deviceInfo.isPoweredOn ? 'PowerOff' : 'PowerOn');
-    else await wakePlayer(player.id);
+    const result = await status.queryStatus(player);
+    if (result.isOk()) {
+      await sendPowerKey(player.id, result.value.isPoweredOn ? 'PowerOff' : 'PowerOn');
+    } else if (result.error.kind === 'refused') {
+      notifyFailure(context, result.error);
+    } else {
+      await wakePlayer(player.id);
+    }
+    pendingPlayerIds.delete(player.id);
   }
 
   return { togglePower };

@@ -19,7 +19,7 @@ export interface PlayerSearch {
   startScan: () => Promise<void>;
   /** Searches for `player` by serial, unless a search is running or a recovery ran recently. */
   recoverAddress: (player: Player) => void;
-  /** Aborts any running search and discards the scan's results. */
+  /** Aborts any running search, discards the scan's results and allows the next recovery at once. */
   cancelSearch: () => void;
 }
 
@@ -88,6 +88,7 @@ export function createPlayerSearch(
   function cancelSearch(): void {
     runningSearch?.abort();
     runningSearch = null;
+    lastRecoveryAtMs = -Infinity;
     updateScan(IDLE_SCAN);
   }
 

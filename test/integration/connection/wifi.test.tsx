@@ -1,0 +1,106 @@
+import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime } from '../../support/app-time';
+import { openTab, pressButton } from '../../support/controls';
+import { WIFI_STATUS } from '../../support/fake-phone';
+import { performSwipe, performTap } from '../../support/gestures';
+import { startScan } from '../../support/players-screen';
+import { getHeaderLabel, listToasts } from '../../support/remote-screen';
+import { renderApp, SAVED_TV } from '../../support/render-app';
+
+const NO_WIFI_MESSAGE = 'Connect to Wi-Fi to control your player';
+
+describe('without Wi-Fi', () => {
+  function renderOfflineApp() {
+    return renderApp({
+      players: [SAVED_TV],
+      beforeLaunch: ({ phone }) => phone.setNetworkStatus(NO_WIFI_STATUS),
+    });
+  }
+
+  test('shows the banner on Remote', async () => {
+    await renderOfflineApp();
+
+    expect(screen.getByText(NO_WIFI_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('sends no request for a gesture, a button or a poll', async () => {
+    const { lan } = await renderOfflineApp();
+
+    await performSwipe('Up');
+    await pressButton('Play or pause');
+    await pressButton('Power');
+    await advanceTime(15_000);
+
+    expect(lan.traffic.requestUrls).toEqual([]);
+  });
+
+  test('disables Scan and says why', async () => {
+    await renderOfflineApp();
+
+    await openTab('Players');
+
+    expect(screen.getByRole('button', { name: 'Scan' })).toBeDisabled();
+    expect(screen.getByText(NO_WIFI_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('starts no scan from Find players', async () => {
+    const { lan, phone } = await renderApp();
+    await phone.setNetworkStatus(NO_WIFI_STATUS);
+
+    await pressButton('Find players');
+
+    expect(lan.udp.sentPackets).toEqual([]);
+  });
+
+  test('connects as soon as Wi-Fi is available', async () => {
+    const { phone } = await renderOfflineApp();
+
+    await phone.setNetworkStatus(WIFI_STATUS);
+
+    expect(getHeaderLabel()).toBe('Living Room TV, Connected');
+    expect(screen.queryByText(NO_WIFI_MESSAGE)).not.toBeOnTheScreen();
+  });
+});
+
+test('does not show the status from before Wi-Fi was lost', async () => {
+  const { tv, phone } = await renderApp({ players: [SAVED_TV] });
+  await phone.setNetworkStatus(NO_WIFI_STATUS);
+  tv.fault = 'silent';
+
+  await phone.setNetworkStatus(WIFI_STATUS);
+
+  expect(getHeaderLabel()).toBe('Living Room TV, Connecting…');
+});
+
+test('names Wi-Fi as the cause when it is lost during a request', async () => {
+  const { tv, phone } = await renderApp({ players: [SAVED_TV] });
+  tv.fault = 'silent';
+  await performTap();
+
+  await phone.setNetworkStatus(NO_WIFI_STATUS);
+  await advanceTime(1500);
+
+  expect(listToasts()).toEqual([NO_WIFI_MESSAGE]);
+});
+
+test('aborts a scan when Wi-Fi is lost', async () => {
+  const { lan, phone } = await renderApp();
+  await startScan();
+
+  await phone.setNetworkStatus(NO_WIFI_STATUS);
+
+  expect(lan.traffic.pendingCount).toBe(0);
+  expect(screen.getByText('Find your player')).toBeOnTheScreen();
+});
+
+test('keeps the scan results when the same network is reported again', async () => {
+  const { phone } = await renderApp();
+  await startScan();
+  await advanceTime(5000);
+
+  await phone.setNetworkStatus({ ...WIFI_STATUS, subnet: { ...WIFI_STATUS.subnet } });
+
+  expect(screen.getByRole('button', { name: /Bedroom/ })).toBeOnTheScreen();
+});

@@ -96,9 +96,12 @@ describe('a late response', () => {
     const { startPurchase: sendPurchase } = paymentService;
     paymentService.startPurchase = () =>
       new Promise((resolve) => setTimeout(resolve, 500)).then(sendPurchase);
+    // Checkout stays open, so no newer check supersedes the late one.
+    phone.systemUi.openBrowser.mockReturnValue(new Promise(() => undefined));
     await pressButton('Buy');
+    await pressButton('Close');
     delayNextResponse(paymentService, 'getEntitlement', 1000);
-    await phone.setLifecycleState('active');
+    await pressButton('Keyboard, locked');
 
     await advanceTime(1000);
 

@@ -94,5 +94,3 @@ export function createFakeLan() {
     },
   };
 }
-
-export type FakeLan = ReturnType<typeof createFakeLan>;

@@ -1,5 +1,11 @@
-import { countCodePoints, removeCommonPrefix, removeLastCodePoint } from './code-points';
+import {
+  countCodePoints,
+  removeCommonPrefix,
+  removeLastCodePoint,
+  truncateCodePoints,
+} from './code-points';
 import type { EcpKey } from './keys';
+import { MAX_TEXT_LENGTH } from './typed-text';
 
 export interface TextFieldState {
   text: string;
@@ -96,7 +102,8 @@ export function createTextSynchronizer(
   function handleFailure(): void {
     unconfirmedCount += countCodePoints(confirmedText);
     confirmedText = '';
-    const text = pendingKeys.map((pendingKey) => pendingKey.text).join('') + state.text;
+    const submittedText = pendingKeys.map((pendingKey) => pendingKey.text).join('');
+    const text = truncateCodePoints(submittedText + state.text, MAX_TEXT_LENGTH);
     pendingKeys = [];
     updateState({ text, hasFailed: unconfirmedCount > 0 || text !== '' });
   }

@@ -83,7 +83,7 @@ function createActions(context: ActionContext): Actions {
     ...keys,
     ...createPowerActions(context, { tracker, search, status, keys }),
     ...createPlayerActions(context, tracker),
-    ...createChannelActions(context, tracker, runCommand),
+    ...createChannelActions(context, tracker, runCommand, keys),
     ...createPurchaseActions(context),
     ...createReviewActions(context),
     ...createSettingsActions(context),

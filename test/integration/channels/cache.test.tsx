@@ -108,3 +108,16 @@ test('loads the list from the TV when the cache cannot be read', async () => {
 
   expect(screen.getByText('12 on Living Room TV')).toBeOnTheScreen();
 });
+
+test('refreshes an expired list once control is enabled', async () => {
+  const { tv } = await openFeature('Channels', {
+    channels: createCachedChannels(TV_PROFILE, 72 * HOUR_MS),
+    beforeLaunch: (app) => (app.tv.controlMode = 'limited'),
+  });
+  await pressButton(/^Enable control by mobile apps/);
+  tv.controlMode = 'enabled';
+
+  await pressButton('Check again');
+
+  expect(screen.getByText('12 on Living Room TV')).toBeOnTheScreen();
+});

@@ -100,3 +100,15 @@ test("resends to the player's recovered address", async () => {
 
   expect(tv.typedText).toBe('abc');
 });
+
+test('returns at most 100 characters to the field', async () => {
+  const { tv, field } = await openKeyboard();
+  tv.fault = 'silent';
+  await changeText(field, 'a'.repeat(100));
+  await pressButton('Enter');
+  await changeText(field, 'b');
+
+  await advanceTime(1500);
+
+  expect(field.props.value).toHaveLength(100);
+});

@@ -152,3 +152,15 @@ test('offers Find players in place of the field without an active player', async
   expect(screen.getByRole('button', { name: 'Find players' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Text to type')).toBeNull();
 });
+
+test('a swipe on Remote drops the input that was pending when Keyboard closed', async () => {
+  const { tv, field } = await openKeyboard();
+  tv.delayMs = 100;
+  await changeText(field, 'abc');
+  await pressButton('Close');
+
+  await performSwipe('Down');
+  await advanceTime(1000);
+
+  expect(tv.receivedKeys).toEqual(['Lit_a', 'Down']);
+});

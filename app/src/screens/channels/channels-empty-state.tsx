@@ -24,10 +24,6 @@ export function ChannelsEmptyState({ player, error }: ChannelsEmptyStateProps): 
   const { checkStatus, recheckPermission, refreshChannels } = useActions();
   const marginBottom = useBottomPadding();
 
-  async function handleCheckAgain(): Promise<void> {
-    if (await recheckPermission()) await refreshChannels(player.id);
-  }
-
   async function handleRetry(): Promise<void> {
     await Promise.all([refreshChannels(player.id), checkStatus()]);
   }
@@ -58,7 +54,7 @@ export function ChannelsEmptyState({ player, error }: ChannelsEmptyStateProps): 
         </EmptyState>
         <AsyncButton
           label="Check again"
-          onPress={handleCheckAgain}
+          onPress={recheckPermission}
           style={{ marginBottom, marginTop: spacing.md, marginHorizontal: spacing.xl }}
         />
       </>

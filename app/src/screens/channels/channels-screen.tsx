@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 
 import { Chip } from '../../components/chip';
 import { ModalHeader } from '../../components/headers';
@@ -8,7 +8,7 @@ import { Screen } from '../../components/screen';
 import type { Player } from '../../domain/player';
 import { formatRelativeTime } from '../../domain/relative-time';
 import { selectChannelList } from '../../state/channels/selectors';
-import { selectHasLocalNetwork } from '../../state/connection/selectors';
+import { selectConnection, selectHasLocalNetwork } from '../../state/connection/selectors';
 import { selectActivePlayer } from '../../state/players/selectors';
 import { useActions, useSelector } from '../../state/store-context';
 import { NoPlayerState } from '../players/no-player-state';
@@ -43,7 +43,7 @@ function PlayerChannels({
   player: Player;
   onClose: () => void;
 }): ReactElement {
-  const { loadChannels } = useActions();
+  const { loadChannels, refreshChannels } = useActions();
   const hasLocalNetwork = useSelector(selectHasLocalNetwork);
   const list = useSelector((state) => selectChannelList(state, player.id));
 
@@ -52,6 +52,14 @@ function PlayerChannels({
   useLayoutEffect(() => {
     void loadChannels(player.id);
   }, [loadChannels, player.id, player.ip, hasLocalNetwork]);
+
+  const needsPermission = useSelector(
+    (state) => selectConnection(state, player.id).needsPermission,
+  );
+  const isRefusalOutdated = list.error?.kind === 'refused' && !needsPermission;
+  useEffect(() => {
+    if (isRefusalOutdated) void refreshChannels(player.id);
+  }, [isRefusalOutdated, player.id, refreshChannels]);
 
   const [firstChannel] = list.channels;
   const isCached = firstChannel !== undefined && (list.error !== null || !hasLocalNetwork);

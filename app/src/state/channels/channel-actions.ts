@@ -7,6 +7,7 @@ import type { Player } from '../../domain/player';
 import type { ActionContext } from '../action-context';
 import type { RunCommand } from '../commands/command-runner';
 import { playHaptic } from '../commands/feedback';
+import type { KeyActions } from '../commands/key-actions';
 import { type ConnectionTracker, getFailureChanges } from '../connection/connection-tracker';
 import { selectIsAddressStale } from '../connection/selectors';
 import { writeDatabase } from '../persistence';
@@ -25,6 +26,7 @@ export function createChannelActions(
   context: ActionContext,
   tracker: ConnectionTracker,
   runCommand: RunCommand,
+  keys: KeyActions,
 ): ChannelActions {
   const { database, getState, setState } = context;
   const { ecpClient, monitoring } = context.services;
@@ -116,6 +118,7 @@ export function createChannelActions(
 
   async function launchChannel(channel: Channel): Promise<Result<void, AppError>> {
     const { playerId, channelId } = channel;
+    keys.closeTextTransport();
     playHaptic(context, 'command');
     const result = await runCommand(playerId, 'Launch', (address) =>
       ecpClient.launchChannel(address, channelId),

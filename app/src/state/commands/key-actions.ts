@@ -15,7 +15,10 @@ export interface KeyActions {
   sendCommand: (command: KeyCommand) => void;
   /** Queues `key` behind earlier keys. Resolves to whether the player accepted it. */
   sendKey: (playerId: string, key: EcpKey) => Promise<boolean>;
+  /** Replaces any earlier transport. */
   createTextTransport: (playerId: string) => TextTransport;
+  /** Drops the input that a closed Keyboard has not sent yet. Call it before moving the focus. */
+  closeTextTransport: () => void;
   playHaptic: (event: HapticEvent) => void;
 }
 
@@ -26,6 +29,7 @@ export function createKeyActions(
 ): KeyActions {
   const { ecpClient } = context.services;
   const queue = createRequestQueue();
+  let openTextTransport: TextTransport | null = null;
 
   async function sendKey(playerId: string, key: EcpKey): Promise<boolean> {
     const result = await queue.enqueueRequest((timeoutMs) =>
@@ -41,11 +45,26 @@ export function createKeyActions(
     return result.isOk();
   }
 
+  function createTextTransport(playerId: string): TextTransport {
+    const transport: TextTransport = {
+      sendKey: async (key) => openTextTransport === transport && (await sendKey(playerId, key)),
+      sendCharacter: async (character) =>
+        openTextTransport === transport && (await sendCharacter(playerId, character)),
+    };
+    openTextTransport = transport;
+    return transport;
+  }
+
+  function closeTextTransport(): void {
+    openTextTransport = null;
+  }
+
   async function sendCommand({ key, isRepeat }: KeyCommand): Promise<void> {
     const { activePlayerId } = context.getState().appState;
     if (activePlayerId === null) return;
     if (isRepeat && queue.getPendingCount() >= MAX_PENDING_COUNT_FOR_REPEAT) return;
 
+    closeTextTransport();
     const request = sendKey(activePlayerId, key);
     playHaptic(context, isRepeat ? 'repeat' : 'command');
     const isAccepted = await request;
@@ -58,10 +77,8 @@ export function createKeyActions(
   return {
     sendCommand: (command) => void sendCommand(command),
     sendKey,
-    createTextTransport: (playerId) => ({
-      sendKey: (key) => sendKey(playerId, key),
-      sendCharacter: (character) => sendCharacter(playerId, character),
-    }),
+    createTextTransport,
+    closeTextTransport,
     playHaptic: (event) => playHaptic(context, event),
   };
 }

@@ -16,7 +16,7 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/{app,test}/**/*.test.tsx'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup-phone-tests.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/app/setup-phone-tests.ts'],
   };
 }
 

@@ -1,4 +1,4 @@
-import { BUILD_ENVIRONMENT } from '../test/support/build-environment';
+import { BUILD_ENVIRONMENT } from '../test/support/phone-build/build-environment';
 import { parseBuildVariables } from './build-variables';
 
 test('accepts the required variables alone', () => {

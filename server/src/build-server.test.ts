@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { startTestServer } from '../../test/support/test-server';
+import { startTestServer } from '../../test/support/server/test-server';
 
 let server;
 

@@ -1,8 +1,8 @@
-import { startPostgresProxy } from '../../test/support/postgres-proxy';
-import { createServerClient } from '../../test/support/server-client';
-import { runEntryPoint, startServerProcess } from '../../test/support/server-process';
-import { createTestDatabase } from '../../test/support/test-database';
-import { SERVER_ENVIRONMENT } from '../../test/support/test-server';
+import { startPostgresProxy } from '../../test/support/server/postgres-proxy';
+import { createServerClient } from '../../test/support/server/server-client';
+import { runEntryPoint, startServerProcess } from '../../test/support/server/server-process';
+import { createTestDatabase } from '../../test/support/server/test-database';
+import { SERVER_ENVIRONMENT } from '../../test/support/server/test-server';
 
 let database, proxy, serverProcesses;
 

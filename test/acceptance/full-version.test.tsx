@@ -1,8 +1,8 @@
 import { UNLOCKED_ENTITLEMENT } from '@swipe-remote/dev/fakes/database-seed';
 import { screen } from '@testing-library/react-native';
 
-import { changeText, pressButton } from '../support/controls';
-import { renderApp, SAVED_TV } from '../support/render-app';
+import { changeText, pressButton } from '../support/app/controls';
+import { renderApp, SAVED_TV } from '../support/app/render-app';
 
 describe('7. Locked features', () => {
   test('opens Unlock in place of Channels', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../support/app-time';
-import { performSwipeAndHold, performTap, startTouch } from '../support/gestures';
-import { renderApp, SAVED_TV } from '../support/render-app';
+import { advanceTime } from '../support/app/app-time';
+import { performSwipeAndHold, performTap, startTouch } from '../support/app/gestures';
+import { renderApp, SAVED_TV } from '../support/app/render-app';
 
 function getOverlayLabels() {
   return screen.queryAllByText(/^(Back|Home|Info|Replay)$/).map((label) => label.props.children);

@@ -1,10 +1,10 @@
 import { colors } from '@swipe-remote/app/src/components/theme';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../support/app-time';
-import { openTab, pressButton, pressElement } from '../support/controls';
-import { performSwipe, performTap } from '../support/gestures';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../support/render-app';
+import { advanceTime } from '../support/app/app-time';
+import { openTab, pressButton, pressElement } from '../support/app/controls';
+import { performSwipe, performTap } from '../support/app/gestures';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../support/app/render-app';
 
 describe('1. First launch', () => {
   test('shows "No player selected" and the Find players button', async () => {

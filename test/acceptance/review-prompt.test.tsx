@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../support/app-time';
-import { pressButton } from '../support/controls';
-import { performTap } from '../support/gestures';
-import { renderApp, SAVED_TV } from '../support/render-app';
+import { advanceTime } from '../support/app/app-time';
+import { pressButton } from '../support/app/controls';
+import { performTap } from '../support/app/gestures';
+import { renderApp, SAVED_TV } from '../support/app/render-app';
 
 const PROMPT_TITLE = 'Rate Swipe Remote';
 

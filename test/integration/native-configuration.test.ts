@@ -1,4 +1,7 @@
-import { generateNativeConfiguration, getMergedPermissions } from '../support/native-configuration';
+import {
+  generateNativeConfiguration,
+  getMergedPermissions,
+} from '../support/phone-build/native-configuration';
 
 let defaultBuild;
 let publisherBuild;

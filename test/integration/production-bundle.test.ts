@@ -1,4 +1,4 @@
-import { exportProductionBundle } from '../support/export-production-bundle';
+import { exportProductionBundle } from '../support/phone-build/export-production-bundle';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 

@@ -5,7 +5,7 @@ import { fakeSentryModule, LOOPBACK_DSN } from '../support/native-modules/fake-s
 import { configure, renderAsync, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
-import { BUILD_ENVIRONMENT } from '../support/build-environment';
+import { BUILD_ENVIRONMENT } from '../support/phone-build/build-environment';
 
 // jest-expo's mock of this native module returns no UUID.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));

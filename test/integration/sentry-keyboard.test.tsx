@@ -8,9 +8,9 @@ import { createMonitoring } from '@swipe-remote/app/src/platform/sentry';
 import { UNLOCKED_ENTITLEMENT } from '@swipe-remote/dev/fakes/database-seed';
 import { screen } from '@testing-library/react-native';
 
-import { runUntilIdle } from '../support/app-time';
-import { changeText, pressButton } from '../support/controls';
-import { renderApp, SAVED_TV } from '../support/render-app';
+import { runUntilIdle } from '../support/app/app-time';
+import { changeText, pressButton } from '../support/app/controls';
+import { renderApp, SAVED_TV } from '../support/app/render-app';
 
 /** Fails the password character "ж" with HTTP 503, then returns the next error's envelope. */
 async function captureEnvelopeAfterFailedCharacter() {

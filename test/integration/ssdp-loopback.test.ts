@@ -8,8 +8,8 @@ import { create as createHttpClient } from 'axios';
 import { ok } from 'neverthrow';
 
 import { registerCleanup } from '../support/cleanup';
-import { installFakeClock } from '../support/fake-clock';
-import { startFakePlayer } from '../support/fake-lan';
+import { installFakeClock } from '../support/network/fake-clock';
+import { startFakePlayer } from '../support/network/fake-lan';
 
 // The clock never advances, so no timeout can expire on a slow machine.
 beforeEach(installFakeClock);

@@ -1,6 +1,6 @@
 import { openScenario, tapButton, test, waitForText } from '../support/browser/preview-test';
-import { startTestServer } from '../support/test-server';
-import { captureState } from './capture';
+import { startTestServer } from '../support/server/test-server';
+import { captureState, simulateSystemKeyboard } from './capture';
 
 let server;
 
@@ -45,6 +45,15 @@ captureState('unlock-restore', async (page) => {
   await openUnlock(page);
   await tapButton(page, 'Restore');
   await page.getByRole('textbox').fill('H7QK-3M9D-XW');
+});
+
+captureState('unlock-restore-unknown-code', async (page) => {
+  await openUnlock(page);
+  await tapButton(page, 'Restore');
+  await simulateSystemKeyboard(page);
+  await page.getByRole('textbox').fill('H7QK-3M9D-XW2F-0000');
+  await tapButton(page, 'Restore');
+  await waitForText(page, 'No purchase has this code');
 });
 
 captureState('checkout-pending', (page) => openCheckout(page));

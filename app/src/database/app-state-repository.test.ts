@@ -1,4 +1,4 @@
-import { openPreparedSqlite } from '../../../test/support/prepared-sqlite';
+import { openPreparedSqlite } from '../../../test/support/database/prepared-sqlite';
 import { getOrCreateAppState, updateAppState } from './app-state-repository';
 
 test('returns the default settings on a new installation', async () => {

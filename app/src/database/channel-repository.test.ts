@@ -1,5 +1,5 @@
-import { openPreparedSqlite } from '../../../test/support/prepared-sqlite';
-import { buildChannel } from '../../../test/support/record-builders';
+import { openPreparedSqlite } from '../../../test/support/database/prepared-sqlite';
+import { buildChannel } from '../../../test/support/domain/record-builders';
 import { listChannels, replaceChannels, updateLaunchedAt } from './channel-repository';
 
 const STORED_CHANNELS = [buildChannel('12'), buildChannel('13')];

@@ -1,6 +1,6 @@
-import { openMemorySqlite } from '../../../test/support/memory-sqlite';
-import { openPreparedSqlite } from '../../../test/support/prepared-sqlite';
-import { buildChannel, buildPlayer } from '../../../test/support/record-builders';
+import { openMemorySqlite } from '../../../test/support/database/memory-sqlite';
+import { openPreparedSqlite } from '../../../test/support/database/prepared-sqlite';
+import { buildChannel, buildPlayer } from '../../../test/support/domain/record-builders';
 import { getOrCreateAppState, updateAppState } from './app-state-repository';
 import { listChannels, replaceChannels } from './channel-repository';
 import { prepareDatabase } from './database';

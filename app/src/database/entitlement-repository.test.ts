@@ -1,4 +1,4 @@
-import { openPreparedSqlite } from '../../../test/support/prepared-sqlite';
+import { openPreparedSqlite } from '../../../test/support/database/prepared-sqlite';
 import { getOrCreateEntitlement, updateEntitlement } from './entitlement-repository';
 
 test('creates a locked entitlement on a new installation', async () => {

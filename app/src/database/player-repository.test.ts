@@ -1,5 +1,5 @@
-import { openPreparedSqlite } from '../../../test/support/prepared-sqlite';
-import { buildChannel, buildPlayer } from '../../../test/support/record-builders';
+import { openPreparedSqlite } from '../../../test/support/database/prepared-sqlite';
+import { buildChannel, buildPlayer } from '../../../test/support/domain/record-builders';
 import { getOrCreateAppState, updateAppState } from './app-state-repository';
 import { listChannels, replaceChannels } from './channel-repository';
 import { deletePlayer, listPlayers, upsertPlayer } from './player-repository';

@@ -1,4 +1,4 @@
-import { buildChannel } from '../../../test/support/record-builders';
+import { buildChannel } from '../../../test/support/domain/record-builders';
 import { filterChannels, getInitials, getRecentChannels, isCacheFresh } from './channel';
 
 describe('isCacheFresh', () => {

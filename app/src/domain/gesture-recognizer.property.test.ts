@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTestRecognizer } from '../../../test/support/test-recognizer';
+import { createTestRecognizer } from '../../../test/support/domain/test-recognizer';
 
 fc.configureGlobal({ seed: 8060, numRuns: 1000, beforeEach: () => jest.clearAllTimers() });
 

@@ -1,4 +1,4 @@
-import { createTestRecognizer } from '../../../test/support/test-recognizer';
+import { createTestRecognizer } from '../../../test/support/domain/test-recognizer';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

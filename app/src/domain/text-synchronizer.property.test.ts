@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTestSynchronizer } from '../../../test/support/test-synchronizer';
+import { createTestSynchronizer } from '../../../test/support/domain/test-synchronizer';
 
 const PROPERTY_OPTIONS = { seed: 8060, numRuns: 1000 };
 

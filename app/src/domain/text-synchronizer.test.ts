@@ -1,4 +1,4 @@
-import { createTestSynchronizer } from '../../../test/support/test-synchronizer';
+import { createTestSynchronizer } from '../../../test/support/domain/test-synchronizer';
 
 /** The player has confirmed `text`, and `sentKeys` is empty. */
 async function createSynchronizedField(text) {

@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
 import { err, ok } from 'neverthrow';
 
-import { generateCorruptedText, PROPERTY_OPTIONS } from '../../../test/support/network-fixtures';
+import {
+  generateCorruptedText,
+  PROPERTY_OPTIONS,
+} from '../../../test/support/network/network-fixtures';
 import { parseChannels, parseRunningChannelId } from './channel-parser';
 
 describe('parseChannels', () => {

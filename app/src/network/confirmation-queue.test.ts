@@ -1,4 +1,4 @@
-import { advanceClock, installFakeClock } from '../../../test/support/fake-clock';
+import { advanceClock, installFakeClock } from '../../../test/support/network/fake-clock';
 import { createConfirmationQueue } from './confirmation-queue';
 
 const ADDRESS = { ip: '192.0.2.10', port: 8060 };

@@ -1,4 +1,4 @@
-import { installFakeClock } from '../../../test/support/fake-clock';
+import { installFakeClock } from '../../../test/support/network/fake-clock';
 import { runWithDeadline, waitForAbort } from './deadline';
 
 beforeEach(installFakeClock);

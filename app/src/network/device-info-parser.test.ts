@@ -5,7 +5,7 @@ import {
   createDeviceInfoXml,
   generateCorruptedText,
   PROPERTY_OPTIONS,
-} from '../../../test/support/network-fixtures';
+} from '../../../test/support/network/network-fixtures';
 import { parseDeviceInfo, parseUpnpDescription } from './device-info-parser';
 
 const TV_FIELDS = {

@@ -2,9 +2,9 @@ import { TV_PROFILE } from '@swipe-remote/dev/fake-player/player-profiles';
 import * as fc from 'fast-check';
 import { err, ok } from 'neverthrow';
 
-import { advanceClock } from '../../../test/support/fake-clock';
-import { createFakeLan } from '../../../test/support/fake-lan';
-import { PROPERTY_OPTIONS } from '../../../test/support/network-fixtures';
+import { advanceClock } from '../../../test/support/network/fake-clock';
+import { createFakeLan } from '../../../test/support/network/fake-lan';
+import { PROPERTY_OPTIONS } from '../../../test/support/network/network-fixtures';
 
 const ADDRESS = { ip: '192.0.2.10', port: 8060 };
 const UNREACHABLE = err({ kind: 'unreachable' });

@@ -1,7 +1,7 @@
 import { err, ok } from 'neverthrow';
 
-import { installFakeClock } from '../../../test/support/fake-clock';
-import { startHttpStub } from '../../../test/support/http-stub';
+import { installFakeClock } from '../../../test/support/network/fake-clock';
+import { startHttpStub } from '../../../test/support/network/http-stub';
 import { createHttpPaymentService } from './http-payment-service';
 
 const CHECKOUT = { checkoutUrl: 'https://pay.example.com/checkout/token', paymentRef: 'REF' };

@@ -1,6 +1,6 @@
 import { create as createHttpClient } from 'axios';
 
-import { startHttpStub } from '../../../test/support/http-stub';
+import { startHttpStub } from '../../../test/support/network/http-stub';
 import { sendRequest } from './http-request';
 
 test('starts the request before it returns', () => {

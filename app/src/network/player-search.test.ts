@@ -3,9 +3,9 @@ import { createSsdpResponse } from '@swipe-remote/dev/fakes/fake-udp-network';
 import * as fc from 'fast-check';
 import { ok } from 'neverthrow';
 
-import { advanceClock } from '../../../test/support/fake-clock';
-import { createFakeLan, LAN_SUBNET } from '../../../test/support/fake-lan';
-import { PROPERTY_OPTIONS } from '../../../test/support/network-fixtures';
+import { advanceClock } from '../../../test/support/network/fake-clock';
+import { createFakeLan, LAN_SUBNET } from '../../../test/support/network/fake-lan';
+import { PROPERTY_OPTIONS } from '../../../test/support/network/network-fixtures';
 
 const TV_IP = '192.0.2.10';
 

@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 
-import { generateCorruptedText, PROPERTY_OPTIONS } from '../../../test/support/network-fixtures';
+import {
+  generateCorruptedText,
+  PROPERTY_OPTIONS,
+} from '../../../test/support/network/network-fixtures';
 import { parseSsdpResponse } from './ssdp-parser';
 
 const SENDER_IP = '192.0.2.10';

@@ -1,6 +1,6 @@
 import { FakeUdpNetwork } from '@swipe-remote/dev/fakes/fake-udp-network';
 
-import { advanceClock, installFakeClock } from '../../../test/support/fake-clock';
+import { advanceClock, installFakeClock } from '../../../test/support/network/fake-clock';
 import { isUnicastBlocked, searchSsdp } from './ssdp-search';
 
 beforeEach(installFakeClock);

@@ -1,4 +1,4 @@
-import { advanceClock, installFakeClock } from '../../../test/support/fake-clock';
+import { advanceClock, installFakeClock } from '../../../test/support/network/fake-clock';
 import { scanSubnet } from './subnet-scan';
 
 beforeEach(installFakeClock);

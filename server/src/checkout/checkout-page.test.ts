@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 
 import { CHROMIUM_OPTIONS } from '../../../test/support/browser/chromium';
-import { startTestServer } from '../../../test/support/test-server';
+import { startTestServer } from '../../../test/support/server/test-server';
 
 let browser, page, server, purchase;
 

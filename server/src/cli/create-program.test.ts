@@ -1,5 +1,5 @@
-import { runEntryPoint } from '../../../test/support/server-process';
-import { startTestServer } from '../../../test/support/test-server';
+import { runEntryPoint } from '../../../test/support/server/server-process';
+import { startTestServer } from '../../../test/support/server/test-server';
 
 let server, installId;
 

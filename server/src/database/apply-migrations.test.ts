@@ -1,4 +1,4 @@
-import { createTestDatabase } from '../../../test/support/test-database';
+import { createTestDatabase } from '../../../test/support/server/test-database';
 import { applyMigrations } from './apply-migrations';
 import journal from './migrations/meta/_journal.json';
 

@@ -1,6 +1,6 @@
-import { startPostgresProxy } from '../../../test/support/postgres-proxy';
-import { createTestDatabase } from '../../../test/support/test-database';
-import { startServerInstance } from '../../../test/support/test-server';
+import { startPostgresProxy } from '../../../test/support/server/postgres-proxy';
+import { createTestDatabase } from '../../../test/support/server/test-database';
+import { startServerInstance } from '../../../test/support/server/test-server';
 
 let database, proxy, server, purchase;
 

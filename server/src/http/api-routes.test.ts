@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { startServerInstance, startTestServer } from '../../../test/support/test-server';
+import { startServerInstance, startTestServer } from '../../../test/support/server/test-server';
 
 let server;
 

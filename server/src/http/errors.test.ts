@@ -1,4 +1,4 @@
-import { startTestServer } from '../../../test/support/test-server';
+import { startTestServer } from '../../../test/support/server/test-server';
 
 let server;
 

@@ -1,6 +1,6 @@
 import crypto from 'node:crypto';
 
-import { createTestDatabase } from '../../../test/support/test-database';
+import { createTestDatabase } from '../../../test/support/server/test-database';
 import { applyMigrations } from '../database/apply-migrations';
 import { openDatabase } from '../database/open-database';
 import { createBuyerRepository } from './buyer-repository';

@@ -5,11 +5,11 @@ import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
-import { advanceTime } from '../../support/app-time';
-import { pressButton } from '../../support/controls';
-import { WIFI_STATUS } from '../../support/fake-phone';
-import { openFeature, pullToRefresh } from '../../support/full-version';
-import { SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { pressButton } from '../../support/app/controls';
+import { WIFI_STATUS } from '../../support/app/fake-phone';
+import { openFeature, pullToRefresh } from '../../support/app/full-version';
+import { SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab, pressButton } from '../../support/controls';
-import { openFeature, pullToRefresh } from '../../support/full-version';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab, pressButton } from '../../support/app/controls';
+import { openFeature, pullToRefresh } from '../../support/app/full-version';
 
 function listTileNames() {
   const tiles = within(screen.getByLabelText('Channel list')).getAllByRole('button');

@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { advanceTime } from '../../support/app-time';
-import { changeText, pressButton } from '../../support/controls';
-import { openFeature, pullToRefresh } from '../../support/full-version';
+import { advanceTime } from '../../support/app/app-time';
+import { changeText, pressButton } from '../../support/app/controls';
+import { openFeature, pullToRefresh } from '../../support/app/full-version';
 
 function openChannelsOfTv(tvFields) {
   return openFeature('Channels', { beforeLaunch: ({ tv }) => Object.assign(tv, tvFields) });

@@ -1,8 +1,8 @@
-import { advanceTime } from '../../support/app-time';
-import { performSwipe, performSwipeAndHold, performTap } from '../../support/gestures';
-import { deletePlayer } from '../../support/players-screen';
-import { getHeaderLabel, listToasts, switchPlayer } from '../../support/remote-screen';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { performSwipe, performSwipeAndHold, performTap } from '../../support/app/gestures';
+import { deletePlayer } from '../../support/app/players-screen';
+import { getHeaderLabel, listToasts, switchPlayer } from '../../support/app/remote-screen';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 async function sendUnansweredKey() {
   const app = await renderApp({ players: [SAVED_TV, SAVED_STICK] });

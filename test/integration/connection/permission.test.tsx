@@ -2,11 +2,11 @@ import { colors } from '@swipe-remote/app/src/components/theme';
 import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { pressButton } from '../../support/controls';
-import { performTap } from '../../support/gestures';
-import { getHeaderLabel, listToasts } from '../../support/remote-screen';
-import { renderApp, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { pressButton } from '../../support/app/controls';
+import { performTap } from '../../support/app/gestures';
+import { getHeaderLabel, listToasts } from '../../support/app/remote-screen';
+import { renderApp, SAVED_TV } from '../../support/app/render-app';
 
 const REFUSAL_MESSAGE = "Enable control by mobile apps in the player's network settings";
 

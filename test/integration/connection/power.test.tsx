@@ -1,11 +1,11 @@
 import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { pressButton } from '../../support/controls';
-import { performTap } from '../../support/gestures';
-import { getHeaderLabel, listToasts, switchPlayer } from '../../support/remote-screen';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { pressButton } from '../../support/app/controls';
+import { performTap } from '../../support/app/gestures';
+import { getHeaderLabel, listToasts, switchPlayer } from '../../support/app/remote-screen';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const WAKE_ON_LAN_PORT = 9;
 

@@ -1,10 +1,10 @@
 import { colors } from '@swipe-remote/app/src/components/theme';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab } from '../../support/controls';
-import { getHeaderLabel, listToasts, switchPlayer } from '../../support/remote-screen';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab } from '../../support/app/controls';
+import { getHeaderLabel, listToasts, switchPlayer } from '../../support/app/remote-screen';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 test('shows a grey dot until the player has responded', async () => {
   await renderApp({ players: [SAVED_TV], beforeLaunch: ({ tv }) => (tv.delayMs = 1000) });

@@ -1,13 +1,13 @@
 import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab, pressButton } from '../../support/controls';
-import { WIFI_STATUS } from '../../support/fake-phone';
-import { performSwipe, performTap } from '../../support/gestures';
-import { startScan } from '../../support/players-screen';
-import { getHeaderLabel, listToasts } from '../../support/remote-screen';
-import { renderApp, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab, pressButton } from '../../support/app/controls';
+import { WIFI_STATUS } from '../../support/app/fake-phone';
+import { performSwipe, performTap } from '../../support/app/gestures';
+import { startScan } from '../../support/app/players-screen';
+import { getHeaderLabel, listToasts } from '../../support/app/remote-screen';
+import { renderApp, SAVED_TV } from '../../support/app/render-app';
 
 const NO_WIFI_MESSAGE = 'Connect to Wi-Fi to control your player';
 

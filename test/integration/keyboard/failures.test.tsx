@@ -1,10 +1,10 @@
 import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, runUntilIdle } from '../../support/app-time';
-import { changeText, pressButton } from '../../support/controls';
-import { WIFI_STATUS } from '../../support/fake-phone';
-import { openKeyboard } from '../../support/full-version';
+import { advanceTime, runUntilIdle } from '../../support/app/app-time';
+import { changeText, pressButton } from '../../support/app/controls';
+import { WIFI_STATUS } from '../../support/app/fake-phone';
+import { openKeyboard } from '../../support/app/full-version';
 
 /** Types "abc". The player applies "b" only after its request has timed out. */
 async function typeWithTimeout() {

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { nat, noBias, sample } from 'fast-check';
 
-import { advanceTime, runUntilIdle } from '../../support/app-time';
-import { changeText, pressButton } from '../../support/controls';
-import { openFeature, openKeyboard } from '../../support/full-version';
-import { performSwipe, performSwipeAndHold } from '../../support/gestures';
+import { advanceTime, runUntilIdle } from '../../support/app/app-time';
+import { changeText, pressButton } from '../../support/app/controls';
+import { openFeature, openKeyboard } from '../../support/app/full-version';
+import { performSwipe, performSwipeAndHold } from '../../support/app/gestures';
 
 async function typeCharacters(field, text, intervalMs) {
   for (const character of text) {

@@ -1,11 +1,11 @@
 import { listPlayers } from '@swipe-remote/app/src/database/player-repository';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { pressButton } from '../../support/controls';
-import { addPlayerByIp } from '../../support/players-screen';
-import { getHeaderLabel } from '../../support/remote-screen';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { pressButton } from '../../support/app/controls';
+import { addPlayerByIp } from '../../support/app/players-screen';
+import { getHeaderLabel } from '../../support/app/remote-screen';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 test('saves and activates a player in another subnet, from a loosely typed address', async () => {
   const { lan, stick } = await renderApp({ players: [SAVED_TV] });

@@ -2,13 +2,13 @@ import { listPlayers } from '@swipe-remote/app/src/database/player-repository';
 import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab, pressButton } from '../../support/controls';
-import { WIFI_STATUS } from '../../support/fake-phone';
-import { performSwipe, performTap } from '../../support/gestures';
-import { listSavedRows, startScan } from '../../support/players-screen';
-import { getHeaderLabel } from '../../support/remote-screen';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab, pressButton } from '../../support/app/controls';
+import { WIFI_STATUS } from '../../support/app/fake-phone';
+import { performSwipe, performTap } from '../../support/app/gestures';
+import { listSavedRows, startScan } from '../../support/app/players-screen';
+import { getHeaderLabel } from '../../support/app/remote-screen';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const NEW_IP = '192.0.2.77';
 

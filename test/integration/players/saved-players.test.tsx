@@ -4,21 +4,21 @@ import { TV_PROFILE } from '@swipe-remote/dev/fake-player/player-profiles';
 import { createCachedChannels } from '@swipe-remote/dev/fakes/database-seed';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab, pressButton } from '../../support/controls';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab, pressButton } from '../../support/app/controls';
 import {
   deletePlayer,
   listSavedRows,
   renamePlayer,
   selectPlayerOption,
-} from '../../support/players-screen';
+} from '../../support/app/players-screen';
 import {
   getHeaderLabel,
   listToasts,
   openQuickSwitch,
   switchPlayer,
-} from '../../support/remote-screen';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+} from '../../support/app/remote-screen';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const TV_ROW = 'Living Room TV | TCL Roku TV · 192.0.2.10 | Seen just now';
 const STICK_ROW = 'Bedroom | Roku Stick · 192.0.2.11 | Not seen yet';

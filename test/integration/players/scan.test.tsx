@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab, pressButton } from '../../support/controls';
-import { performTap } from '../../support/gestures';
-import { listSavedRows, startScan } from '../../support/players-screen';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab, pressButton } from '../../support/app/controls';
+import { performTap } from '../../support/app/gestures';
+import { listSavedRows, startScan } from '../../support/app/players-screen';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const NOTHING_FOUND_MESSAGE = 'No players found. Check that phone and TV share Wi-Fi';
 

@@ -1,10 +1,10 @@
 import { FAKE_REFUSAL_REASON } from '@swipe-remote/dev/fakes/fake-payment-service';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { pressButton } from '../../support/controls';
-import { openUnlock, startPurchase } from '../../support/full-version';
-import { CHECKOUT_URL, renderApp } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { pressButton } from '../../support/app/controls';
+import { openUnlock, startPurchase } from '../../support/app/full-version';
+import { CHECKOUT_URL, renderApp } from '../../support/app/render-app';
 
 const PENDING_TITLE = 'Waiting for your payment';
 const UNLOCKED_TITLE = 'Full version unlocked';

@@ -1,9 +1,9 @@
 import { FAKE_PURCHASE_CODE } from '@swipe-remote/dev/fakes/fake-payment-service';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab, pressButton } from '../../support/controls';
-import { openUnlock, startPurchase, submitPurchaseCode } from '../../support/full-version';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab, pressButton } from '../../support/app/controls';
+import { openUnlock, startPurchase, submitPurchaseCode } from '../../support/app/full-version';
 
 describe('Restore', () => {
   test('unlocks with a code typed in lower case and with spaces', async () => {

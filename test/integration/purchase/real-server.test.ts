@@ -12,10 +12,10 @@ import axios, { create, getAdapter } from 'axios';
 import { err } from 'neverthrow';
 
 import { registerCleanup } from '../../support/cleanup';
-import { advanceClock, installFakeClock, trackRequest } from '../../support/fake-clock';
-import { openMemorySqlite } from '../../support/memory-sqlite';
-import { startPostgresProxy } from '../../support/postgres-proxy';
-import { startServerInstance, startTestServer } from '../../support/test-server';
+import { advanceClock, installFakeClock, trackRequest } from '../../support/network/fake-clock';
+import { openMemorySqlite } from '../../support/database/memory-sqlite';
+import { startPostgresProxy } from '../../support/server/postgres-proxy';
+import { startServerInstance, startTestServer } from '../../support/server/test-server';
 
 // The toast library imports React Native, which does not load on Node.
 jest.mock('react-native-toast-message', () => ({ show: jest.fn() }));

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { pressButton } from '../../support/controls';
-import { performSwipe, startTouch } from '../../support/gestures';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { pressButton } from '../../support/app/controls';
+import { performSwipe, startTouch } from '../../support/app/gestures';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const KEYS_BY_LABEL = {
   Up: 'Up',

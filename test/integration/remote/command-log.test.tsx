@@ -2,10 +2,10 @@ import { createAppStore } from '@swipe-remote/app/src/state/app-store';
 import { TV_PROFILE } from '@swipe-remote/dev/fake-player/player-profiles';
 import { seedDatabase } from '@swipe-remote/dev/fakes/database-seed';
 
-import { createFakeLan } from '../../support/fake-lan';
-import { createFakePhone } from '../../support/fake-phone';
-import { openMemorySqlite } from '../../support/memory-sqlite';
-import { SAVED_TV } from '../../support/render-app';
+import { createFakeLan } from '../../support/network/fake-lan';
+import { createFakePhone } from '../../support/app/fake-phone';
+import { openMemorySqlite } from '../../support/database/memory-sqlite';
+import { SAVED_TV } from '../../support/app/render-app';
 
 /** No screen shows the log, so these tests read the store. */
 async function createTestStore() {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { pressButton } from '../../support/controls';
-import { performSwipeAndHold, performTap, startTouch } from '../../support/gestures';
-import { listToasts, openQuickSwitch } from '../../support/remote-screen';
-import { renderApp, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { pressButton } from '../../support/app/controls';
+import { performSwipeAndHold, performTap, startTouch } from '../../support/app/gestures';
+import { listToasts, openQuickSwitch } from '../../support/app/remote-screen';
+import { renderApp, SAVED_TV } from '../../support/app/render-app';
 
 describe('haptics', () => {
   test('plays the pulse before the player responds', async () => {

@@ -1,6 +1,6 @@
-import { advanceTime } from '../../support/app-time';
-import { startTouch } from '../../support/gestures';
-import { renderApp, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { startTouch } from '../../support/app/gestures';
+import { renderApp, SAVED_TV } from '../../support/app/render-app';
 
 test.each([
   ['under the swipe threshold', 0, [20, 0]],

@@ -1,12 +1,12 @@
 import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab, pressButton } from '../../support/controls';
-import { WIFI_STATUS } from '../../support/fake-phone';
-import { startTouch } from '../../support/gestures';
-import { switchPlayer } from '../../support/remote-screen';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab, pressButton } from '../../support/app/controls';
+import { WIFI_STATUS } from '../../support/app/fake-phone';
+import { startTouch } from '../../support/app/gestures';
+import { switchPlayer } from '../../support/app/remote-screen';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const INTERRUPTIONS = [
   ['the system cancels the touch', ({ touch }) => touch.cancelTouch()],

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab } from '../../support/controls';
-import { performTap } from '../../support/gestures';
-import { renderApp, SAVED_TV } from '../../support/render-app';
+import { openTab } from '../../support/app/controls';
+import { performTap } from '../../support/app/gestures';
+import { renderApp, SAVED_TV } from '../../support/app/render-app';
 
 const HINT = 'Swipe to move · tap for OK · hold for more';
 

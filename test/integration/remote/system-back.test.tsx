@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { advanceTime, runUntilIdle } from '../../support/app-time';
-import { listToasts, openQuickSwitch } from '../../support/remote-screen';
-import { renderApp, SAVED_TV } from '../../support/render-app';
+import { advanceTime, runUntilIdle } from '../../support/app/app-time';
+import { listToasts, openQuickSwitch } from '../../support/app/remote-screen';
+import { renderApp, SAVED_TV } from '../../support/app/render-app';
 
 /** Launches the app with Android's Back, which exits unless a listener returns true. */
 async function renderAndroidApp() {

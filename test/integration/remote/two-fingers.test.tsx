@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { performTwoFingerSwipe, performTwoFingerTap, startTouch } from '../../support/gestures';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { performTwoFingerSwipe, performTwoFingerTap, startTouch } from '../../support/app/gestures';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 test('sends only Play for a two-finger tap', async () => {
   const { tv } = await renderApp({ players: [SAVED_TV] });

@@ -1,11 +1,11 @@
 import { getOrCreateAppState } from '@swipe-remote/app/src/database/app-state-repository';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/app-time';
-import { openTab, pressButton } from '../../support/controls';
-import { openFeature } from '../../support/full-version';
-import { performTap, startTouch } from '../../support/gestures';
-import { renderApp, SAVED_TV } from '../../support/render-app';
+import { advanceTime } from '../../support/app/app-time';
+import { openTab, pressButton } from '../../support/app/controls';
+import { openFeature } from '../../support/app/full-version';
+import { performTap, startTouch } from '../../support/app/gestures';
+import { renderApp, SAVED_TV } from '../../support/app/render-app';
 
 function getSessionCount(sqlite) {
   return getOrCreateAppState(sqlite.database).sessionCount;

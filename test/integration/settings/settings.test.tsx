@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { err } from 'neverthrow';
 
-import { runUntilIdle } from '../../support/app-time';
-import { openTab, pressButton, pressElement } from '../../support/controls';
-import { performSwipeAndHold, performTap } from '../../support/gestures';
-import { renderApp, SAVED_TV } from '../../support/render-app';
+import { runUntilIdle } from '../../support/app/app-time';
+import { openTab, pressButton, pressElement } from '../../support/app/controls';
+import { performSwipeAndHold, performTap } from '../../support/app/gestures';
+import { renderApp, SAVED_TV } from '../../support/app/render-app';
 
 async function openSettings(appState = {}) {
   const app = await renderApp({ players: [SAVED_TV], appState });

@@ -2,9 +2,9 @@ import { UNLOCKED_ENTITLEMENT } from '@swipe-remote/dev/fakes/database-seed';
 import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from '../../support/controls';
-import { performTap } from '../../support/gestures';
-import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/render-app';
+import { openTab, pressButton } from '../../support/app/controls';
+import { performTap } from '../../support/app/gestures';
+import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 describe('a failed startup', () => {
   const openError = new Error('database is locked');

@@ -9,7 +9,7 @@ import {
 import { ok } from 'neverthrow';
 
 import { runUntilIdle } from './app-time';
-import { LAN_SUBNET } from './fake-lan';
+import { LAN_SUBNET } from '../network/fake-lan';
 
 export const WIFI_STATUS: NetworkStatus = { hasLocalNetwork: true, subnet: LAN_SUBNET };
 

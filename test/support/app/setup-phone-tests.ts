@@ -1,7 +1,7 @@
 import { format } from 'node:util';
 
 // Imported first, so that output during cleanup also fails the test.
-import './cleanup';
+import '../cleanup';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),

@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 
-import { registerCleanup } from './cleanup';
+import { registerCleanup } from '../cleanup';
 
 /** Opens an empty in-memory SQLite database for the duration of the current test. */
 export async function openMemorySqlite() {

@@ -11,10 +11,10 @@ import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { advanceTime } from './app-time';
-import { registerCleanup } from './cleanup';
-import { createFakeLan } from './fake-lan';
+import { registerCleanup } from '../cleanup';
+import { createFakeLan } from '../network/fake-lan';
 import { createFakePhone } from './fake-phone';
-import { openMemorySqlite } from './memory-sqlite';
+import { openMemorySqlite } from '../database/memory-sqlite';
 
 export const CHECKOUT_URL = 'https://pay.example.com/checkout/token';
 

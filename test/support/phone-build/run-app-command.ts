@@ -10,7 +10,7 @@ import { BUILD_ENVIRONMENT } from './build-environment';
  */
 export async function runAppCommand(commandArguments, variables = {}) {
   const { stdout } = await promisify(execFile)('npx', ['--no', '--', ...commandArguments], {
-    cwd: path.join(__dirname, '../../app'),
+    cwd: path.join(__dirname, '../../../app'),
     env: {
       PATH: process.env.PATH,
       HOME: process.env.HOME,

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { createTextSynchronizer } from '../../app/src/domain/text-synchronizer';
+import { createTextSynchronizer } from '@swipe-remote/app/src/domain/text-synchronizer';
 
 /** The player applies the key unless the request is lost. Both losses are reported as failures. */
 type RequestOutcome = 'accepted' | 'request-lost' | 'response-lost';

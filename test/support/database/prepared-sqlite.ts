@@ -1,7 +1,7 @@
-import { prepareDatabase } from '../../app/src/database/database';
-import { upsertPlayer } from '../../app/src/database/player-repository';
+import { prepareDatabase } from '@swipe-remote/app/src/database/database';
+import { upsertPlayer } from '@swipe-remote/app/src/database/player-repository';
 import { openMemorySqlite } from './memory-sqlite';
-import { buildPlayer } from './record-builders';
+import { buildPlayer } from '../domain/record-builders';
 
 /** Opens a migrated in-memory database that holds one player for each of `playerIds`. */
 export async function openPreparedSqlite(playerIds: string[] = []) {

@@ -1,5 +1,5 @@
-import { createGestureRecognizer } from '../../app/src/domain/gesture-recognizer';
-import type { KeyCommand } from '../../app/src/domain/keys';
+import { createGestureRecognizer } from '@swipe-remote/app/src/domain/gesture-recognizer';
+import type { KeyCommand } from '@swipe-remote/app/src/domain/keys';
 
 /** Creates a gesture recognizer that records its keys and overlay events. */
 export function createTestRecognizer({ repeatMs = 150 } = {}) {

@@ -4,7 +4,7 @@ import { text as readText } from 'node:stream/consumers';
 
 import { create as createHttpClient } from 'axios';
 
-import { registerCleanup } from './cleanup';
+import { registerCleanup } from '../cleanup';
 
 /** Serves one fixed response on loopback, and returns a client with that `baseURL`. */
 export async function startHttpStub(status: number, body: unknown, headers = {}) {

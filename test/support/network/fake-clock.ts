@@ -1,6 +1,6 @@
 import { setImmediate as waitForEventLoop } from 'node:timers/promises';
 
-import { registerCleanup } from './cleanup';
+import { registerCleanup } from '../cleanup';
 
 /** One function for each pending HTTP request, true while the request waits only for a timer. */
 const idleChecks = new Set<() => boolean>();

@@ -10,7 +10,7 @@ import { FakeUdpNetwork } from '@swipe-remote/dev/fakes/fake-udp-network';
 // Under the phone presets, "axios" resolves to the browser build, which has no http adapter.
 import axios from 'axios/dist/node/axios.cjs';
 
-import { registerCleanup } from './cleanup';
+import { registerCleanup } from '../cleanup';
 import { installFakeClock, trackRequest } from './fake-clock';
 
 // Node warns above 10 listeners on a signal, and up to 58 requests listen to that of a search.

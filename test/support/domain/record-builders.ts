@@ -1,5 +1,5 @@
-import type { Channel } from '../../app/src/domain/channel';
-import type { Player } from '../../app/src/domain/player';
+import type { Channel } from '@swipe-remote/app/src/domain/channel';
+import type { Player } from '@swipe-remote/app/src/domain/player';
 
 export function buildPlayer(id: string, overrides: Partial<Player> = {}): Player {
   return {

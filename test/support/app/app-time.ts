@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { advanceClock, isNetworkIdle, waitForNetworkIdle } from './fake-clock';
+import { advanceClock, isNetworkIdle, waitForNetworkIdle } from '../network/fake-clock';
 
 /** Runs `action`, then completes the renders and requests that it causes. No fake time passes. */
 export async function runUntilIdle(action: () => unknown): Promise<void> {

@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 
 import { SERVER_ENVIRONMENT } from './test-server';
 
-const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+const SERVER_DIRECTORY = path.join(__dirname, '../../../server');
 
 // Those of `npm run server`, without the .env file.
 const NODE_ARGUMENTS = ['--max-old-space-size=128', '--require', 'tsx/cjs'];

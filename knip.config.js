@@ -19,7 +19,7 @@ module.exports = {
     },
     server: {
       entry: ['src/checkout/assets/checkout.js'],
-      // Loaded by `node --import`.
+      // Loaded by `node --require`.
       ignoreDependencies: ['tsx'],
     },
   },

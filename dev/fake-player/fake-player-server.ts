@@ -49,7 +49,7 @@ export class FakePlayerServer extends FakePlayer {
     await once(this.server, 'close');
   }
 
-  /** True while the request from `clientPort` waits for `delayMs` or meets the `silent` fault. */
+  /** True while the request from `clientPort` is held by `delayMs` or by the `silent` fault. */
   isHoldingRequest(clientPort: number | undefined): boolean {
     return [...this.heldRequests].some(({ socket }) => socket.remotePort === clientPort);
   }

@@ -4,11 +4,11 @@ import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { maxHeaderSize } from 'node:http';
 
-import { assetRoutes } from './checkout/asset-routes';
-import { checkoutRoutes } from './checkout/checkout-routes';
+import { addAssetRoutes } from './checkout/asset-routes';
+import { addCheckoutRoutes } from './checkout/checkout-routes';
 import type { ServerConfig } from './config/parse-config';
 import { openDatabase } from './database/open-database';
-import { apiRoutes } from './http/api-routes';
+import { addApiRoutes } from './http/api-routes';
 import { createRateLimitError, sendJsonError, sendUrlError } from './http/errors';
 import { addRequestLogging, serializeError, type LogStream } from './http/logging';
 import { addResponseHeaders } from './http/response-headers';
@@ -52,9 +52,9 @@ export async function buildServer(
   });
 
   const repository = createBuyerRepository(database);
-  await server.register(apiRoutes, { config, repository });
-  await server.register(assetRoutes, { prefix: '/assets' });
-  await server.register(checkoutRoutes, {
+  await server.register(addApiRoutes, { config, repository });
+  await server.register(addAssetRoutes, { prefix: '/assets' });
+  await server.register(addCheckoutRoutes, {
     prefix: '/checkout',
     paymentInstructions: config.paymentInstructions,
     repository,

@@ -5,14 +5,14 @@ const MAX_QUEUE_DELAY_MS = 150;
 export interface RequestQueue {
   /**
    * Calls `sendRequest` once the previous request has settled, or after `MAX_QUEUE_DELAY_MS`, and
-   * synchronously if nothing is in the way. `timeoutMs` is what remains of `REQUEST_TIMEOUT_MS`.
+   * synchronously if none is pending. `timeoutMs` is what remains of `REQUEST_TIMEOUT_MS`.
    */
   enqueueRequest: <T>(sendRequest: (timeoutMs: number) => Promise<T>) => Promise<T>;
   /** Counts queued and in-flight requests. */
   getPendingCount: () => number;
 }
 
-/** Keeps requests in order without letting an unanswered one block those after it. */
+/** Keeps requests in order without letting a stalled one block those after it. */
 export function createRequestQueue(): RequestQueue {
   let pendingCount = 0;
   let lastRequest: Promise<unknown> | null = null;

@@ -8,11 +8,11 @@ const HOME_SCREEN_ID = '562859';
 
 /** Parses the body of `GET /query/apps`. The first record of a repeated id is kept. */
 export function parseChannels(xml: string): EcpResult<InstalledChannel[]> {
-  const document = parseXmlDocument(xml, 'apps');
-  if (document.isErr()) return err(document.error);
+  const rootResult = parseXmlDocument(xml, 'apps');
+  if (rootResult.isErr()) return err(rootResult.error);
 
   const channelsById = new Map<string, InstalledChannel>();
-  for (const app of getChildren(document.value, 'app')) {
+  for (const app of getChildren(rootResult.value, 'app')) {
     const channelId = getAttribute(app, 'id');
     if (!isValidChannelId(channelId) || channelsById.has(channelId)) continue;
     channelsById.set(channelId, {
@@ -26,10 +26,10 @@ export function parseChannels(xml: string): EcpResult<InstalledChannel[]> {
 
 /** Parses the body of `GET /query/active-app`. The home screen gives null. */
 export function parseRunningChannelId(xml: string): EcpResult<string | null> {
-  const document = parseXmlDocument(xml, 'active-app');
-  if (document.isErr()) return err(document.error);
+  const rootResult = parseXmlDocument(xml, 'active-app');
+  if (rootResult.isErr()) return err(rootResult.error);
 
-  const [app = {}] = getChildren(document.value, 'app');
+  const [app = {}] = getChildren(rootResult.value, 'app');
   const channelId = getAttribute(app, 'id');
   return ok(channelId === '' || channelId === HOME_SCREEN_ID ? null : channelId);
 }

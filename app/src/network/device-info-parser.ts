@@ -12,9 +12,9 @@ const MAC_ADDRESS_PATTERN = /^[\da-f]{2}(:[\da-f]{2}){5}$/;
 
 /** Parses the body of `GET /query/device-info`. Only the serial is required. */
 export function parseDeviceInfo(xml: string): EcpResult<DeviceInfo> {
-  const document = parseXmlDocument(xml, 'device-info');
-  if (document.isErr()) return err(document.error);
-  const device = document.value;
+  const rootResult = parseXmlDocument(xml, 'device-info');
+  if (rootResult.isErr()) return err(rootResult.error);
+  const device = rootResult.value;
   const getField = (name: string): string => getChildText(device, name);
 
   const serial = getField('serial-number');
@@ -49,9 +49,9 @@ export function parseDeviceInfo(xml: string): EcpResult<DeviceInfo> {
 
 /** Parses the body of `GET /`, which identifies a player that refuses device info. */
 export function parseUpnpDescription(xml: string): EcpResult<DeviceInfo> {
-  const document = parseXmlDocument(xml, 'root');
-  if (document.isErr()) return err(document.error);
-  const [device = {}] = getChildren(document.value, 'device');
+  const rootResult = parseXmlDocument(xml, 'root');
+  if (rootResult.isErr()) return err(rootResult.error);
+  const [device = {}] = getChildren(rootResult.value, 'device');
 
   const serial = getChildText(device, 'serialNumber');
   const isRokuDevice = getChildText(device, 'deviceType').startsWith(ROKU_DEVICE_TYPE_PREFIX);

@@ -30,8 +30,8 @@ const parseWellFormedXml = fromThrowable(
 /** Returns the root element of a well-formed document of at most 1 MB whose root is `rootName`. */
 export function parseXmlDocument(xml: string, rootName: string): EcpResult<XmlElement> {
   if (xml.length > MAX_DOCUMENT_LENGTH) return err({ kind: 'invalid-response' });
-  const document = parseWellFormedXml(xml.trimStart());
-  const [root] = document.isOk() ? getChildren(document.value, rootName) : [];
+  const parseResult = parseWellFormedXml(xml.trimStart());
+  const [root] = parseResult.isOk() ? getChildren(parseResult.value, rootName) : [];
   return root ? ok(root) : err({ kind: 'invalid-response' });
 }
 

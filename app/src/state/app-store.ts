@@ -13,7 +13,7 @@ import { createPowerActions, type PowerActions } from './commands/power-actions'
 import { createConnectionTracker } from './connection/connection-tracker';
 import { createStatusActions, type StatusActions } from './connection/status-actions';
 import { createPlayerActions, type PlayerActions } from './players/player-actions';
-import { createPlayerSearch, IDLE_SCAN, type PlayerSearch } from './players/player-search';
+import { createSearchActions, IDLE_SCAN, type SearchActions } from './players/search-actions';
 import { createPurchaseActions, type PurchaseActions } from './purchase/purchase-actions';
 import { createReviewActions, type ReviewActions } from './review/review-actions';
 import { createSettingsActions, type SettingsActions } from './settings/settings-actions';
@@ -23,7 +23,7 @@ import { createToaster, type Toaster } from './toaster';
 export type Actions = ChannelActions &
   KeyActions &
   PlayerActions &
-  PlayerSearch &
+  SearchActions &
   PowerActions &
   PurchaseActions &
   ReviewActions &
@@ -72,7 +72,7 @@ async function loadInitialState(services: Services, database: Database): Promise
 
 function createActions(context: ActionContext): Actions {
   const tracker = createConnectionTracker(context);
-  const search = createPlayerSearch(context, tracker);
+  const search = createSearchActions(context, tracker);
   const status = createStatusActions(context, tracker, search);
   const runCommand = createCommandRunner(context, tracker, search);
   const keys = createKeyActions(context, runCommand, status);

@@ -15,7 +15,7 @@ export interface Scan {
   phase: 'idle' | 'scanning' | 'done';
   /** On the `performance.now()` clock. */
   startedAtMs: number;
-  /** Every player that answered, saved or not. */
+  /** Every player that responded, saved or not. */
   discoveredPlayers: DiscoveredPlayer[];
   isPermissionDenied: boolean;
 }
@@ -44,7 +44,7 @@ export interface StoreState {
 
   // In memory
   connectionsByPlayerId: Partial<Record<string, Connection>>;
-  /** The serial that each address last answered with. */
+  /** The serial that each address last responded with. */
   serialsByBaseUrl: Partial<Record<string, string>>;
   channelListsByPlayerId: Partial<Record<string, ChannelList>>;
   commandLog: { key: string; at: string; ok: boolean; error: string | null }[];

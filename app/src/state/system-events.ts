@@ -6,7 +6,7 @@ import { CONNECTION_STATUS_LABELS, selectConnectionStatus } from './connection/s
 import { selectActivePlayer } from './players/selectors';
 import type { StoreState } from './store-state';
 
-/** Runs the launch checks and keeps `appStore` in step with the phone until unsubscribed. */
+/** Runs the launch checks and applies system events to `appStore` until unsubscribed. */
 export function subscribeToSystemEvents({ store, actions, services }: AppStore): Unsubscribe {
   const { getState, setState } = store;
   // iOS can pass through `inactive` between `background` and `active`.
@@ -21,8 +21,9 @@ export function subscribeToSystemEvents({ store, actions, services }: AppStore):
   function repeatEmptyScan(): void {
     const { phase, discoveredPlayers, isPermissionDenied } = getState().scan;
     const isEmpty = phase !== 'idle' && discoveredPlayers.length === 0;
-    const isAwaited = phase === 'scanning' || isPermissionDenied || !selectActivePlayer(getState());
-    if (isEmpty && isAwaited) void actions.startScan();
+    const isResultNeeded =
+      phase === 'scanning' || isPermissionDenied || !selectActivePlayer(getState());
+    if (isEmpty && isResultNeeded) void actions.startScan();
   }
 
   function handleLifecycleChange(lifecycleState: LifecycleState): void {

@@ -26,7 +26,7 @@ const ASSETS = [
 ];
 
 /** Serves all that the checkout page loads, so that it contacts no other host. */
-export async function assetRoutes(server: FastifyInstance): Promise<void> {
+export async function addAssetRoutes(server: FastifyInstance): Promise<void> {
   for (const { url, contentType, filePath } of ASSETS) {
     const content = await readFile(filePath);
     server.get(url, (_request, reply) =>

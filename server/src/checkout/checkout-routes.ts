@@ -14,7 +14,7 @@ interface CheckoutRouteOptions {
 }
 
 /** Serves the checkout page. A buyer reads these responses in a browser, so errors are HTML too. */
-export const checkoutRoutes: FastifyPluginCallbackZod<CheckoutRouteOptions> = (
+export const addCheckoutRoutes: FastifyPluginCallbackZod<CheckoutRouteOptions> = (
   server,
   { paymentInstructions, repository },
   done,

@@ -20,7 +20,7 @@ const installationSchema = z.object(
   'must be a JSON object',
 );
 
-export const apiRoutes: FastifyPluginCallbackZod<ApiRouteOptions> = (server, options, done) => {
+export const addApiRoutes: FastifyPluginCallbackZod<ApiRouteOptions> = (server, options, done) => {
   const { config, repository } = options;
 
   server.route({

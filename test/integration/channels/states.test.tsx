@@ -10,7 +10,7 @@ function openChannelsOfTv(tvFields) {
 }
 
 describe('without a list', () => {
-  test('shows a skeleton until the TV answers', async () => {
+  test('shows a skeleton until the TV responds', async () => {
     await openChannelsOfTv({ delayMs: 500 });
 
     expect(screen.getByRole('progressbar', { name: 'Loading channels' })).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { deletePlayer } from '../../support/app/players-screen';
 import { getHeaderLabel, listToasts, switchPlayer } from '../../support/app/remote-screen';
 import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
-async function sendUnansweredKey() {
+async function sendKeyToSilentPlayer() {
   const app = await renderApp({ players: [SAVED_TV, SAVED_STICK] });
   app.tv.fault = 'silent';
   await performTap();
@@ -38,9 +38,9 @@ test('skips repeats while two requests are pending', async () => {
   expect(tv.receivedKeys).toEqual(['Down', 'Down']);
 });
 
-describe('an unanswered key', () => {
+describe('a key without a response', () => {
   test('delays the next key by at most 150 ms', async () => {
-    const { tv } = await sendUnansweredKey();
+    const { tv } = await sendKeyToSilentPlayer();
     tv.fault = null;
 
     await performSwipe('Up');
@@ -50,7 +50,7 @@ describe('an unanswered key', () => {
   });
 
   test('does not extend the 1.5 s timeout of the next key', async () => {
-    const { phone } = await sendUnansweredKey();
+    const { phone } = await sendKeyToSilentPlayer();
     await performSwipe('Up');
 
     await advanceTime(1501);
@@ -59,7 +59,7 @@ describe('an unanswered key', () => {
   });
 
   test('does not override the success of a newer key', async () => {
-    const { tv, phone } = await sendUnansweredKey();
+    const { tv, phone } = await sendKeyToSilentPlayer();
     tv.fault = null;
     await performSwipe('Up');
 
@@ -69,7 +69,7 @@ describe('an unanswered key', () => {
   });
 
   test('is not reported against the player that was switched to', async () => {
-    await sendUnansweredKey();
+    await sendKeyToSilentPlayer();
 
     await switchPlayer(/Bedroom/);
     await advanceTime(1500);
@@ -79,7 +79,7 @@ describe('an unanswered key', () => {
   });
 
   test('does not pass a queued key to the player that was switched to', async () => {
-    const { stick } = await sendUnansweredKey();
+    const { stick } = await sendKeyToSilentPlayer();
     await performSwipe('Up');
 
     await switchPlayer(/Bedroom/);
@@ -89,7 +89,7 @@ describe('an unanswered key', () => {
   });
 
   test('is not reported after its player is deleted', async () => {
-    await sendUnansweredKey();
+    await sendKeyToSilentPlayer();
 
     await deletePlayer('Living Room TV');
     await advanceTime(1500);
@@ -98,7 +98,7 @@ describe('an unanswered key', () => {
   });
 
   test('is not followed by a queued key after its player is deleted', async () => {
-    const { tv } = await sendUnansweredKey();
+    const { tv } = await sendKeyToSilentPlayer();
     await performSwipe('Up');
 
     await deletePlayer('Living Room TV');

@@ -44,7 +44,7 @@ test('resends on the return key, and does not submit the incomplete text', async
 test.each([
   [1499, ''],
   [1500, 'ab'],
-])('%i ms after an unanswered Enter, the field holds %j', async (elapsedMs, expectedText) => {
+])('%i ms after Enter on a silent TV, the field holds %j', async (elapsedMs, expectedText) => {
   const { tv, field } = await openKeyboard();
   await changeText(field, 'ab');
   tv.fault = 'silent';

@@ -8,7 +8,7 @@ import {
   FakeScreenReader,
   NO_WIFI_STATUS,
 } from '@swipe-remote/dev/fakes/fake-system-status';
-import axios, { create, getAdapter } from 'axios';
+import axios, { create as createHttpClient, getAdapter } from 'axios';
 import { err } from 'neverthrow';
 
 import { registerCleanup } from '../../support/cleanup';
@@ -34,10 +34,12 @@ beforeEach(async () => {
 async function createInstallation(baseURL = server.baseUrl) {
   const { database } = await openMemorySqlite();
   await prepareDatabase(database);
-  const adapter = (config) => trackRequest(getAdapter('http')(config), () => false);
+  const sendRequest = (config) => trackRequest(getAdapter('http')(config), () => false);
   const openBrowser = jest.fn();
   const services = {
-    paymentService: createHttpPaymentService(create({ baseURL, adapter, proxy: false })),
+    paymentService: createHttpPaymentService(
+      createHttpClient({ baseURL, adapter: sendRequest, proxy: false }),
+    ),
     networkMonitor: new FakeNetworkMonitor(NO_WIFI_STATUS),
     screenReader: new FakeScreenReader(false),
     systemUi: { openBrowser },

@@ -6,7 +6,7 @@ import type { AppError } from '../../domain/error-messages';
 import type { Player } from '../../domain/player';
 import type { ActionContext } from '../action-context';
 import type { RunCommand } from '../commands/command-runner';
-import { playHaptic } from '../commands/feedback';
+import { playHaptic } from '../commands/haptic-feedback';
 import type { KeyActions } from '../commands/key-actions';
 import { type ConnectionTracker, getFailureChanges } from '../connection/connection-tracker';
 import { selectIsAddressStale } from '../connection/selectors';
@@ -39,7 +39,7 @@ export function createChannelActions(
     setState({ channelListsByPlayerId: { ...state.channelListsByPlayerId, [playerId]: list } });
   }
 
-  /** Discards the response if the player was deleted, or another one answered at its address. */
+  /** Discards the response if the player was deleted, or another one responded at its address. */
   async function queryPlayer<T>(
     playerId: string,
     sendRequest: (player: Player) => Promise<Result<T, AppError>>,

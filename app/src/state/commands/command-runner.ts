@@ -7,11 +7,11 @@ import type { CommandName } from '../../domain/services';
 import type { ActionContext } from '../action-context';
 import { type ConnectionTracker, getFailureChanges } from '../connection/connection-tracker';
 import { selectIsAddressStale } from '../connection/selectors';
-import type { PlayerSearch } from '../players/player-search';
+import type { SearchActions } from '../players/search-actions';
 import { selectPlayer } from '../players/selectors';
 import { countSession } from '../review/sessions';
 import type { Connection } from '../store-state';
-import { notifyFailure } from './feedback';
+import { notifyFailure } from './haptic-feedback';
 
 const COMMAND_LOG_LENGTH = 20;
 
@@ -25,7 +25,7 @@ export type RunCommand = (
 export function createCommandRunner(
   context: ActionContext,
   tracker: ConnectionTracker,
-  search: PlayerSearch,
+  search: SearchActions,
 ): RunCommand {
   const { services, getState, setState } = context;
 

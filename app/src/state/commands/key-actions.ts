@@ -6,7 +6,7 @@ import type { ActionContext } from '../action-context';
 import { selectConnectionStatus } from '../connection/selectors';
 import type { StatusActions } from '../connection/status-actions';
 import type { RunCommand } from './command-runner';
-import { playHaptic } from './feedback';
+import { playHaptic } from './haptic-feedback';
 
 const MAX_PENDING_COUNT_FOR_REPEAT = 2;
 

@@ -2,9 +2,9 @@ import type { Player } from '../../domain/player';
 import type { ActionContext } from '../action-context';
 import type { ConnectionTracker } from '../connection/connection-tracker';
 import type { StatusActions } from '../connection/status-actions';
-import type { PlayerSearch } from '../players/player-search';
+import type { SearchActions } from '../players/search-actions';
 import { selectActivePlayer } from '../players/selectors';
-import { notifyFailure, playHaptic } from './feedback';
+import { notifyFailure, playHaptic } from './haptic-feedback';
 import type { KeyActions } from './key-actions';
 
 const WAKE_POLL_INTERVAL_MS = 1000;
@@ -15,13 +15,13 @@ const WAKE_EXPIRY_MS = 60_000;
 type WakeOutcome = 'awake' | 'timeout' | 'cancelled';
 
 export interface PowerActions {
-  /** Turns the active player off or on, with Wake-on-LAN if it does not answer. */
+  /** Turns the active player off or on, with Wake-on-LAN if it does not respond. */
   togglePower: () => Promise<void>;
 }
 
 interface Dependencies {
   tracker: ConnectionTracker;
-  search: PlayerSearch;
+  search: SearchActions;
   status: StatusActions;
   keys: KeyActions;
 }

@@ -42,7 +42,7 @@ export function selectHasLocalNetwork(state: StoreState): boolean {
   return state.networkStatus.hasLocalNetwork;
 }
 
-/** Returns whether the saved address of `player` last answered with another serial. */
+/** Returns whether the saved address of `player` last responded with another serial. */
 export function selectIsAddressStale(state: StoreState, player: Player): boolean {
   const serial = state.serialsByBaseUrl[getBaseUrl(player)];
   return serial !== undefined && serial !== player.serial;

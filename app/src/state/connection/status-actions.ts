@@ -3,7 +3,7 @@ import { err, type Result } from 'neverthrow';
 import type { AppError } from '../../domain/error-messages';
 import type { DeviceInfo, Player } from '../../domain/player';
 import type { ActionContext } from '../action-context';
-import type { PlayerSearch } from '../players/player-search';
+import type { SearchActions } from '../players/search-actions';
 import { selectActivePlayer } from '../players/selectors';
 import { type ConnectionTracker, getFailureChanges } from './connection-tracker';
 import { selectConnectionStatus, selectIsAddressStale } from './selectors';
@@ -13,7 +13,7 @@ export interface StatusActions {
   queryStatus: (player: Player) => Promise<Result<DeviceInfo, AppError>>;
   /** Sets every player's reachability to unknown, which no pending request can override. */
   resetReachability: () => void;
-  /** Refreshes the active player's status, and searches for the player if it does not answer. */
+  /** Refreshes the active player's status, and searches for the player if it does not respond. */
   checkStatus: () => Promise<void>;
   /** Like `checkStatus`, but searches again only if another serial has taken the address. */
   pollStatus: () => Promise<void>;
@@ -24,7 +24,7 @@ export interface StatusActions {
 export function createStatusActions(
   { services, toaster, getState }: ActionContext,
   tracker: ConnectionTracker,
-  search: PlayerSearch,
+  search: SearchActions,
 ): StatusActions {
   async function queryStatus(player: Player): Promise<Result<DeviceInfo, AppError>> {
     if (!getState().networkStatus.hasLocalNetwork) return err({ kind: 'no-wifi' });

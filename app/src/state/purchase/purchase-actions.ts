@@ -98,7 +98,7 @@ export function createPurchaseActions(context: ActionContext): PurchaseActions {
     discardPendingResponses();
     const result = await paymentService.startPurchase(installId);
     if (selectIsUnlocked(getState())) return;
-    // A check that started during this request may have been answered before the purchase existed.
+    // A check that started during this request may have reached the server before the purchase existed.
     discardPendingResponses();
 
     if (result.isErr()) {

@@ -14,7 +14,7 @@ export const IDLE_SCAN: Scan = {
   isPermissionDenied: false,
 };
 
-export interface PlayerSearch {
+export interface SearchActions {
   /** Searches for every player on the network, in place of any running search. */
   startScan: () => Promise<void>;
   /** Searches for `player` by serial, unless a search is running or a recovery ran recently. */
@@ -24,10 +24,10 @@ export interface PlayerSearch {
 }
 
 /** Runs one search at a time, because Android runs only 64 HTTP requests at once. */
-export function createPlayerSearch(
+export function createSearchActions(
   { services, getState, setState }: ActionContext,
   tracker: ConnectionTracker,
-): PlayerSearch {
+): SearchActions {
   let runningSearch: AbortController | null = null;
   let lastRecoveryAtMs = -Infinity;
 
@@ -79,8 +79,8 @@ export function createPlayerSearch(
 
     lastRecoveryAtMs = performance.now();
     // A saved address outside the subnet suggests someone else's network, which is not scanned.
-    const homeSubnet = subnet && isInSubnet(player.ip, subnet) ? subnet : null;
-    void runSearch(homeSubnet, ({ deviceInfo }) => {
+    const subnetToScan = subnet && isInSubnet(player.ip, subnet) ? subnet : null;
+    void runSearch(subnetToScan, ({ deviceInfo }) => {
       if (deviceInfo.serial === player.serial) runningSearch?.abort();
     });
   }

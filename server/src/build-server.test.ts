@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { PROPERTY_OPTIONS } from '../../test/support/property-options';
 import { startTestServer } from '../../test/support/server/test-server';
 
 let server;
@@ -84,6 +85,6 @@ test('no sequence of HTTP requests unlocks a purchase', async () => {
       expect(responses.map((response) => response.body.status)).not.toContain('unlocked');
       expect(responses.filter((response) => response.status >= 500)).toEqual([]);
     }),
-    { seed: 8060, numRuns: 100 },
+    { ...PROPERTY_OPTIONS, numRuns: 100 },
   );
 });

@@ -5,24 +5,19 @@ import {
 } from '../support/native-modules/fake-sentry-module';
 
 import { createMonitoring } from '@swipe-remote/app/src/platform/sentry';
-import { UNLOCKED_ENTITLEMENT } from '@swipe-remote/dev/fakes/database-seed';
-import { screen } from '@testing-library/react-native';
 
 import { runUntilIdle } from '../support/app/app-time';
 import { changeText, pressButton } from '../support/app/controls';
-import { renderApp, SAVED_TV } from '../support/app/render-app';
+import { openKeyboard } from '../support/app/feature-screens';
 
 /** Fails the password character "ж" with HTTP 503, then returns the next error's envelope. */
 async function captureEnvelopeAfterFailedCharacter() {
-  const { tv, phone } = await renderApp({
-    players: [SAVED_TV],
-    entitlement: UNLOCKED_ENTITLEMENT,
+  const { tv, phone, field } = await openKeyboard({
     beforeLaunch: ({ phone }) => Object.assign(phone.monitoring, createMonitoring(LOOPBACK_DSN)),
   });
-  await pressButton('Keyboard');
   await pressButton('Hide text');
   tv.fault = 'unavailable';
-  await changeText(screen.getByLabelText('Text to type'), 'ж');
+  await changeText(field, 'ж');
 
   await runUntilIdle(() => phone.monitoring.reportError(new Error()));
   return getSentEnvelopes()[0];

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
 import { createTestRecognizer } from '../../../test/support/domain/test-recognizer';
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 
-fc.configureGlobal({ seed: 8060, numRuns: 1000, beforeEach: () => jest.clearAllTimers() });
+fc.configureGlobal({ ...PROPERTY_OPTIONS, beforeEach: () => jest.clearAllTimers() });
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

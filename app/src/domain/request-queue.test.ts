@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { createRequestQueue } from './request-queue';
 
 beforeEach(() => jest.useFakeTimers());
@@ -83,7 +84,7 @@ test('reports a rejection only to the caller of the rejected request', async () 
 });
 
 describe('any sequence of requests', () => {
-  const PROPERTY_OPTIONS = { seed: 8060, numRuns: 50 };
+  const propertyOptions = { ...PROPERTY_OPTIONS, numRuns: 50 };
   const schedules = fc.array(fc.record({ latencyMs: fc.nat(400), intervalMs: fc.nat(200) }));
 
   /** Returns the requests in the order in which the queue sent them. */
@@ -109,7 +110,7 @@ describe('any sequence of requests', () => {
       expect(sentRequests.map(({ index }) => index)).toEqual([...schedule.keys()]);
     });
 
-    await fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, propertyOptions);
   });
 
   test('delays no request by more than 150 ms', async () => {
@@ -119,6 +120,6 @@ describe('any sequence of requests', () => {
       expect(sentRequests.filter(({ delayMs }) => delayMs > 150)).toEqual([]);
     });
 
-    await fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, propertyOptions);
   });
 });

@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createTestSynchronizer } from '../../../test/support/domain/test-synchronizer';
-
-const PROPERTY_OPTIONS = { seed: 8060, numRuns: 1000 };
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 
 // A small alphabet makes common prefixes likely. The two emoji share their high surrogate.
 const texts = fc.string({ unit: fc.constantFrom('a', 'b', ' ', '😀', '😁'), maxLength: 6 });

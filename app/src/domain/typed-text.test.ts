@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { sanitizeTypedText } from './typed-text';
 
 test.each(['', ' a&b/c?d%#+~ ', 'é\u00a0日本語', '👩\u200d🚀'])('keeps %j unchanged', (input) => {
@@ -56,5 +57,5 @@ test('returns at most 100 encodable code points for any input', () => {
     expect(sanitizeTypedText(input, previousText).text).toMatch(/^[ab😀]{0,100}$/u);
   });
 
-  fc.assert(property, { seed: 8060, numRuns: 300 });
+  fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 300 });
 });

@@ -1,10 +1,8 @@
 import * as fc from 'fast-check';
 import { err, ok } from 'neverthrow';
 
-import {
-  generateCorruptedText,
-  PROPERTY_OPTIONS,
-} from '../../../test/support/network/network-fixtures';
+import { generateCorruptedText } from '../../../test/support/network/corrupted-text';
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { parseChannels, parseRunningChannelId } from './channel-parser';
 
 describe('parseChannels', () => {

@@ -1,11 +1,8 @@
 import * as fc from 'fast-check';
 import { err } from 'neverthrow';
 
-import {
-  createDeviceInfoXml,
-  generateCorruptedText,
-  PROPERTY_OPTIONS,
-} from '../../../test/support/network/network-fixtures';
+import { generateCorruptedText } from '../../../test/support/network/corrupted-text';
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { parseDeviceInfo, parseUpnpDescription } from './device-info-parser';
 
 const TV_FIELDS = {
@@ -18,6 +15,13 @@ const TV_FIELDS = {
   'power-mode': 'PowerOn',
   'ecp-setting-mode': 'enabled',
 };
+
+function createDeviceInfoXml(fields: Record<string, string>): string {
+  const elements = Object.entries({ 'serial-number': 'SERIAL1', ...fields }).map(
+    ([name, value]) => `<${name}>${value}</${name}>`,
+  );
+  return `<?xml version="1.0" encoding="UTF-8" ?>\n<device-info>${elements.join('\n')}</device-info>`;
+}
 
 function parseFields(fields) {
   return parseDeviceInfo(createDeviceInfoXml(fields))._unsafeUnwrap();

@@ -4,7 +4,7 @@ import { err, ok } from 'neverthrow';
 
 import { advanceClock } from '../../../test/support/network/fake-clock';
 import { createFakeLan } from '../../../test/support/network/fake-lan';
-import { PROPERTY_OPTIONS } from '../../../test/support/network/network-fixtures';
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 
 const ADDRESS = { ip: '192.0.2.10', port: 8060 };
 const UNREACHABLE = err({ kind: 'unreachable' });

@@ -5,7 +5,7 @@ import { ok } from 'neverthrow';
 
 import { advanceClock } from '../../../test/support/network/fake-clock';
 import { createFakeLan, LAN_SUBNET } from '../../../test/support/network/fake-lan';
-import { PROPERTY_OPTIONS } from '../../../test/support/network/network-fixtures';
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 
 const TV_IP = '192.0.2.10';
 

@@ -1,9 +1,7 @@
 import * as fc from 'fast-check';
 
-import {
-  generateCorruptedText,
-  PROPERTY_OPTIONS,
-} from '../../../test/support/network/network-fixtures';
+import { generateCorruptedText } from '../../../test/support/network/corrupted-text';
+import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { parseSsdpResponse } from './ssdp-parser';
 
 const SENDER_IP = '192.0.2.10';

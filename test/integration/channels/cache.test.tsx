@@ -8,7 +8,7 @@ import { sql } from 'drizzle-orm';
 import { advanceTime } from '../../support/app/app-time';
 import { pressButton } from '../../support/app/controls';
 import { WIFI_STATUS } from '../../support/app/fake-phone';
-import { openFeature, pullToRefresh } from '../../support/app/full-version';
+import { openFeature, pullToRefresh } from '../../support/app/feature-screens';
 import { SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const HOUR_MS = 3_600_000;

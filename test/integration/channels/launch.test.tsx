@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
 import { openTab, pressButton } from '../../support/app/controls';
-import { openFeature, pullToRefresh } from '../../support/app/full-version';
+import { openFeature, pullToRefresh } from '../../support/app/feature-screens';
 
 function listTileNames() {
   const tiles = within(screen.getByLabelText('Channel list')).getAllByRole('button');

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import { advanceTime } from '../../support/app/app-time';
 import { changeText, pressButton } from '../../support/app/controls';
-import { openFeature, pullToRefresh } from '../../support/app/full-version';
+import { openFeature, pullToRefresh } from '../../support/app/feature-screens';
 
 function openChannelsOfTv(tvFields) {
   return openFeature('Channels', { beforeLaunch: ({ tv }) => Object.assign(tv, tvFields) });

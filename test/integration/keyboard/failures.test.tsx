@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, runUntilIdle } from '../../support/app/app-time';
 import { changeText, pressButton } from '../../support/app/controls';
 import { WIFI_STATUS } from '../../support/app/fake-phone';
-import { openKeyboard } from '../../support/app/full-version';
+import { openKeyboard } from '../../support/app/feature-screens';
 
 /** Types "abc". The player applies "b" only after its request has timed out. */
 async function typeWithTimeout() {

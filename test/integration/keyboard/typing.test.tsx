@@ -3,7 +3,7 @@ import { nat, noBias, sample } from 'fast-check';
 
 import { advanceTime, runUntilIdle } from '../../support/app/app-time';
 import { changeText, pressButton } from '../../support/app/controls';
-import { openFeature, openKeyboard } from '../../support/app/full-version';
+import { openFeature, openKeyboard } from '../../support/app/feature-screens';
 import { performSwipe, performSwipeAndHold } from '../../support/app/gestures';
 
 async function typeCharacters(field, text, intervalMs) {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
 import { pressButton } from '../../support/app/controls';
-import { openUnlock, startPurchase } from '../../support/app/full-version';
+import { openUnlock, startPurchase } from '../../support/app/unlock-screen';
 import { CHECKOUT_URL, renderApp } from '../../support/app/render-app';
 
 const PENDING_TITLE = 'Waiting for your payment';

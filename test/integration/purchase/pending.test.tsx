@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
 import { pressButton } from '../../support/app/controls';
-import { openUnlock, startPurchase, submitPurchaseCode } from '../../support/app/full-version';
+import { openUnlock, startPurchase, submitPurchaseCode } from '../../support/app/unlock-screen';
 
 const PENDING_TITLE = 'Waiting for your payment';
 const UNLOCKED_TITLE = 'Full version unlocked';

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
 import { openTab, pressButton } from '../../support/app/controls';
-import { openUnlock, startPurchase, submitPurchaseCode } from '../../support/app/full-version';
+import { openUnlock, startPurchase, submitPurchaseCode } from '../../support/app/unlock-screen';
 
 describe('Restore', () => {
   test('unlocks with a code typed in lower case and with spaces', async () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
 import { openTab, pressButton } from '../../support/app/controls';
-import { openFeature } from '../../support/app/full-version';
+import { openFeature } from '../../support/app/feature-screens';
 import { performTap, startTouch } from '../../support/app/gestures';
 import { renderApp, SAVED_TV } from '../../support/app/render-app';
 

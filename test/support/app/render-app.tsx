@@ -29,7 +29,7 @@ export const SAVED_STICK = createSavedPlayer({
 
 type TestEnvironment = Awaited<ReturnType<typeof createTestEnvironment>>;
 
-interface RenderAppOptions extends DatabaseSeed {
+export interface RenderAppOptions extends DatabaseSeed {
   /** Changes the environment before the first launch, for example to make a player silent. */
   beforeLaunch?: (environment: TestEnvironment) => unknown;
 }

@@ -1,14 +1,5 @@
 import * as fc from 'fast-check';
 
-export const PROPERTY_OPTIONS = { seed: 8060, numRuns: 1000 };
-
-export function createDeviceInfoXml(fields: Record<string, string>): string {
-  const elements = Object.entries({ 'serial-number': 'SERIAL1', ...fields }).map(
-    ([name, value]) => `<${name}>${value}</${name}>`,
-  );
-  return `<?xml version="1.0" encoding="UTF-8" ?>\n<device-info>${elements.join('\n')}</device-info>`;
-}
-
 const SYNTAX_FRAGMENTS = [
   ...['<', '>', '</', '/>', '"', '&', ':', '.', '\0', '\r\n', '\ud800', '<![CDATA[', '<!--', '<?'],
   ...['&#xD800;', '&#x110000;', '&#0;', '&unknown;', '<!DOCTYPE a [<!ENTITY a "&a;">]>'],

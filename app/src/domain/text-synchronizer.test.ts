@@ -72,14 +72,22 @@ describe('editing', () => {
 });
 
 describe('submitting a key', () => {
-  test('follows the pending characters and empties the field without Backspaces', async () => {
-    const { synchronizer, player, sentKeys, getField } = createTestSynchronizer();
-
+  test('follows the pending characters, without Backspaces', async () => {
+    const { synchronizer, player, sentKeys } = createTestSynchronizer();
     synchronizer.setText('ab');
+
     synchronizer.submitKey('Enter');
     await player.acceptAllRequests();
 
     expect(sentKeys).toEqual(['a', 'b', 'Enter']);
+  });
+
+  test('empties the field', async () => {
+    const { synchronizer, player, getField } = await createSynchronizedField('ab');
+
+    synchronizer.submitKey('Enter');
+    await player.acceptAllRequests();
+
     expect(getField().text).toBe('');
   });
 

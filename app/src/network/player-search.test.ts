@@ -151,14 +151,16 @@ test('reports no player after an abort', async () => {
   expect(foundIps).toEqual([]);
 });
 
-test('leaves no timer, socket or request after 5 s', async () => {
+test.each([
+  ['timer', () => jest.getTimerCount()],
+  ['socket', (lan) => lan.udp.openSocketCount],
+  ['request', (lan) => lan.traffic.pendingCount],
+])('leaves no %s after 5 s', async (_resource, countResources) => {
   const { lan } = await createLanWithTv();
 
   await runSearch(lan, 5000);
 
-  expect([jest.getTimerCount(), lan.udp.openSocketCount, lan.traffic.pendingCount]).toEqual([
-    0, 0, 0,
-  ]);
+  expect(countResources(lan)).toBe(0);
 });
 
 test.each([

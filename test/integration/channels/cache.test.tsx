@@ -91,13 +91,21 @@ test("discards the list of another player that took the TV's address", async () 
   expect(screen.getByRole('button', { name: 'Old Films' })).toBeOnTheScreen();
 });
 
-test('shows a list that cannot be saved, and reports the failed write', async () => {
+test('shows a list that cannot be saved', async () => {
   const { sqlite } = await openFeature('Channels', { channels: createCache(1) });
   sqlite.setReadOnly(true);
 
   await pullToRefresh();
 
   expect(screen.getByText('12 on Living Room TV')).toBeOnTheScreen();
+});
+
+test('reports a list that cannot be saved', async () => {
+  const { sqlite } = await openFeature('Channels', { channels: createCache(1) });
+  sqlite.setReadOnly(true);
+
+  await pullToRefresh();
+
   expect(screen.getByRole('alert', { name: /^Couldn't save/ })).toBeOnTheScreen();
 });
 

@@ -11,20 +11,31 @@ async function sendKeyToSilentPlayer() {
   return app;
 }
 
-test.each(['silent', 'resetting', 'truncating', 'unavailable'])(
-  'reports a key to a %s player as failed, and never retries it',
-  async (fault) => {
-    const { tv } = await renderApp({ players: [SAVED_TV] });
-    tv.fault = fault;
+describe.each(['silent', 'resetting', 'truncating', 'unavailable'])(
+  'a key to a %s player',
+  (fault) => {
+    test('is reported as failed', async () => {
+      const { tv } = await renderApp({ players: [SAVED_TV] });
+      tv.fault = fault;
 
-    await performTap();
-    await advanceTime(2000);
+      await performTap();
+      await advanceTime(2000);
 
-    expect(getHeaderLabel()).toBe('Living Room TV, Not responding');
-    expect(listToasts()).toEqual(['Player not responding']);
-    expect(tv.receivedRequests.filter((request) => request.startsWith('POST'))).toEqual([
-      'POST /keypress/Select',
-    ]);
+      expect(getHeaderLabel()).toBe('Living Room TV, Not responding');
+      expect(listToasts()).toEqual(['Player not responding']);
+    });
+
+    test('is never retried', async () => {
+      const { tv } = await renderApp({ players: [SAVED_TV] });
+      tv.fault = fault;
+
+      await performTap();
+      await advanceTime(2000);
+
+      expect(tv.receivedRequests.filter((request) => request.startsWith('POST'))).toEqual([
+        'POST /keypress/Select',
+      ]);
+    });
   },
 );
 

@@ -36,13 +36,20 @@ describe('without Wi-Fi', () => {
     expect(lan.traffic.requestUrls).toEqual([]);
   });
 
-  test('disables Scan and says why', async () => {
+  test('shows the banner on Players', async () => {
+    await renderOfflineApp();
+
+    await openTab('Players');
+
+    expect(screen.getByText(NO_WIFI_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('disables Scan', async () => {
     await renderOfflineApp();
 
     await openTab('Players');
 
     expect(screen.getByRole('button', { name: 'Scan' })).toBeDisabled();
-    expect(screen.getByText(NO_WIFI_MESSAGE)).toBeOnTheScreen();
   });
 
   test('starts no scan from Find players', async () => {

@@ -16,11 +16,21 @@ async function typeWithTimeout() {
   return app;
 }
 
-test('stops at a timeout, shows the toast and keeps the text', async () => {
-  const { tv, field } = await typeWithTimeout();
+test('sends no character after a timeout', async () => {
+  const { tv } = await typeWithTimeout();
 
   expect(tv.typedText).toBe('ab');
+});
+
+test('shows the toast after a timeout', async () => {
+  await typeWithTimeout();
+
   expect(screen.getByRole('alert', { name: 'Player not responding' })).toBeOnTheScreen();
+});
+
+test('keeps the text after a timeout', async () => {
+  const { field } = await typeWithTimeout();
+
   expect(field).toHaveDisplayValue('abc');
 });
 
@@ -32,7 +42,7 @@ test('resends without doubling a character that arrived after its timeout', asyn
   expect(tv.typedText).toBe('abc');
 });
 
-test('resends on the return key, and does not submit the incomplete text', async () => {
+test('treats the return key as Resend after a failure', async () => {
   const { tv, field } = await typeWithTimeout();
 
   await runUntilIdle(() => fireEvent(field, 'submitEditing'));

@@ -72,15 +72,23 @@ describe('text', () => {
     expect(sqlite.writeQueries).toEqual([]);
   });
 
-  test('stays on the player and leaves the field when Keyboard closes', async () => {
+  test('stays on the player when Keyboard closes', async () => {
     const { tv, field } = await openKeyboard();
     await changeText(field, 'secret');
 
     await pressButton('Close');
+
+    expect(tv.typedText).toBe('secret');
+  });
+
+  test('is not in the field when Keyboard opens again', async () => {
+    const { field } = await openKeyboard();
+    await changeText(field, 'secret');
+    await pressButton('Close');
+
     await pressButton('Keyboard');
 
     expect(screen.getByLabelText('Text to type')).toHaveDisplayValue('');
-    expect(tv.typedText).toBe('secret');
   });
 });
 

@@ -33,13 +33,20 @@ function renderAppWithTwoPlayers() {
   });
 }
 
-test('lists the saved players, with a tick on the active one', async () => {
+test('lists the saved players after Manage players', async () => {
   await renderAppWithTwoPlayers();
-
   await openQuickSwitch();
+
   await pressButton('Manage players');
 
   expect(listSavedRows()).toEqual([TV_ROW, STICK_ROW]);
+});
+
+test('marks the active player', async () => {
+  await renderAppWithTwoPlayers();
+
+  await openTab('Players');
+
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Living Room TV/);
 });
 
@@ -132,24 +139,33 @@ describe('a restart', () => {
 describe('a failed database write', () => {
   const WRITE_FAILED_MESSAGE = "Couldn't save. Check that your phone has free space";
 
-  test.each([
+  describe.each([
     ['Rename', () => renamePlayer('Living Room TV', 'Den')],
     ['Delete', () => deletePlayer('Living Room TV')],
     ['quick switch', () => switchPlayer(/Bedroom/)],
-  ])('of %s is reported and changes nothing', async (_action, applyChange) => {
-    const { sqlite } = await renderAppWithTwoPlayers();
-    sqlite.setReadOnly(true);
+  ])('of %s', (_action, applyChange) => {
+    test('is reported', async () => {
+      const { sqlite } = await renderAppWithTwoPlayers();
+      sqlite.setReadOnly(true);
 
-    await applyChange();
-    const toasts = listToasts();
-    await pressButton('Dismiss');
-    await openTab('Remote');
+      await applyChange();
 
-    expect(toasts).toEqual([WRITE_FAILED_MESSAGE]);
-    expect(getHeaderLabel()).toBe('Living Room TV, Connected');
+      expect(listToasts()).toEqual([WRITE_FAILED_MESSAGE]);
+    });
+
+    test('changes nothing', async () => {
+      const { sqlite } = await renderAppWithTwoPlayers();
+      sqlite.setReadOnly(true);
+
+      await applyChange();
+      await pressButton('Dismiss');
+      await openTab('Remote');
+
+      expect(getHeaderLabel()).toBe('Living Room TV, Connected');
+    });
   });
 
-  test('of a found player is reported and leaves it unsaved', async () => {
+  test('of a found player is reported', async () => {
     const { sqlite } = await renderApp();
     await pressButton('Find players');
     sqlite.setReadOnly(true);
@@ -157,6 +173,15 @@ describe('a failed database write', () => {
     await pressButton(/Bedroom/);
 
     expect(listToasts()).toEqual([WRITE_FAILED_MESSAGE]);
+  });
+
+  test('of a found player leaves it unsaved', async () => {
+    const { sqlite } = await renderApp();
+    await pressButton('Find players');
+    sqlite.setReadOnly(true);
+
+    await pressButton(/Bedroom/);
+
     expect(listSavedRows()).toEqual([]);
   });
 });

@@ -51,6 +51,14 @@ test('updates the address of a saved player without a copy or a new name', async
     'Living Room TV | TCL Roku TV · 192.0.2.10 | Seen just now',
     'Attic | Roku Stick · 192.0.2.77 | Seen just now',
   ]);
+});
+
+test('says so when every discovered player is already saved', async () => {
+  await renderApp({ players: [SAVED_TV, SAVED_STICK] });
+
+  await startScan();
+  await advanceTime(5000);
+
   expect(screen.getByText('No new players found')).toBeOnTheScreen();
 });
 
@@ -80,13 +88,20 @@ describe('an empty scan', () => {
 });
 
 describe('without local network permission', () => {
-  test('explains the permission and opens system settings', async () => {
+  test('explains the permission', async () => {
+    await scanEmptyNetwork('send-denied');
+
+    await advanceTime(5000);
+
+    expect(screen.getByText('Allow local network access')).toBeOnTheScreen();
+  });
+
+  test('opens system settings', async () => {
     const { phone } = await scanEmptyNetwork('send-denied');
     await advanceTime(5000);
 
     await pressButton('Open Settings');
 
-    expect(screen.getByText('Allow local network access')).toBeOnTheScreen();
     expect(phone.systemUi.openAppSettings).toHaveBeenCalledTimes(1);
   });
 

@@ -23,10 +23,15 @@ describe('Buy', () => {
     expect(screen.getByText(/^€4\.99 once/)).toBeOnTheScreen();
   });
 
-  test('opens checkout and shows the payment reference', async () => {
+  test('opens checkout', async () => {
     const { phone } = await startPurchase('pending');
 
     expect(phone.systemUi.openBrowser.mock.calls).toEqual([[CHECKOUT_URL]]);
+  });
+
+  test('shows the payment reference', async () => {
+    await startPurchase('pending');
+
     expect(screen.getByText('7K4M-92QD')).toBeOnTheScreen();
   });
 
@@ -106,13 +111,21 @@ describe('polling', () => {
     expect(screen.getByRole('button', { name: 'Retry check' })).toBeEnabled();
   });
 
-  test('stays pending with one error report when the confirmation cannot be saved', async () => {
+  test('stays pending when the confirmation cannot be saved', async () => {
+    const { sqlite } = await startPurchase('confirmed');
+    sqlite.setReadOnly(true);
+
+    await advanceTime(3000);
+
+    expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
+  });
+
+  test('reports one error when the confirmation cannot be saved', async () => {
     const { phone, sqlite } = await startPurchase('confirmed');
     sqlite.setReadOnly(true);
 
     await advanceTime(6000);
 
-    expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
     expect(phone.monitoring.reportError).toHaveBeenCalledTimes(1);
   });
 

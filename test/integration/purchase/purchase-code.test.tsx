@@ -60,10 +60,15 @@ describe('after a confirmed purchase and a restart', () => {
     return app;
   }
 
-  test('Settings shows the code without contacting the server', async () => {
-    const { paymentService } = await openFullVersionOffline();
+  test('Settings shows the code', async () => {
+    await openFullVersionOffline();
 
     expect(screen.getByText('H7QK-3M9D-XW2F-8TNB')).toBeOnTheScreen();
+  });
+
+  test('the app does not contact the server', async () => {
+    const { paymentService } = await openFullVersionOffline();
+
     expect(paymentService.receivedCalls).toEqual([]);
   });
 

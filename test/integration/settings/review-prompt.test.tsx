@@ -63,14 +63,23 @@ describe('a session', () => {
     expect(getSessionCount(sqlite)).toBe(2);
   });
 
-  test('that cannot be saved is reported once and blocks no key', async () => {
-    const { phone, sqlite, tv } = await renderApp({ players: [SAVED_TV] });
+  test('that cannot be saved blocks no key', async () => {
+    const { sqlite, tv } = await renderApp({ players: [SAVED_TV] });
     sqlite.setReadOnly(true);
 
     await performTap();
     await performTap();
 
     expect(tv.receivedKeys).toEqual(['Select', 'Select']);
+  });
+
+  test('that cannot be saved is reported once', async () => {
+    const { phone, sqlite } = await renderApp({ players: [SAVED_TV] });
+    sqlite.setReadOnly(true);
+
+    await performTap();
+    await performTap();
+
     expect(phone.monitoring.reportError).toHaveBeenCalledTimes(1);
   });
 });

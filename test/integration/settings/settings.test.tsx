@@ -138,13 +138,21 @@ describe('Send feedback', () => {
     );
   });
 
-  test('says that there is no mail app, without showing the address', async () => {
+  test('says that there is no mail app', async () => {
     const { phone } = await openSettings();
     phone.systemUi.openMailComposer.mockResolvedValue(err({ kind: 'no-mail-app' }));
 
     await pressButton('Send feedback');
 
     expect(screen.getByRole('alert')).toHaveTextContent('No mail app is set up on this phone');
+  });
+
+  test('shows no address, even without a mail app', async () => {
+    const { phone } = await openSettings();
+    phone.systemUi.openMailComposer.mockResolvedValue(err({ kind: 'no-mail-app' }));
+
+    await pressButton('Send feedback');
+
     expect(screen.queryByText(/@/)).toBeNull();
   });
 });

@@ -46,6 +46,12 @@ test.each([
   expect(fakeSentryModule.initNativeSdk.mock.lastCall[0][optionName]).toBe(false);
 });
 
+test('keeps at most one event while Sentry is unreachable', () => {
+  createMonitoring(LOOPBACK_DSN);
+
+  expect(fakeSentryModule.initNativeSdk.mock.lastCall[0].maxCacheItems).toBe(1);
+});
+
 test('reports the type and bundle position of an error', async () => {
   const envelope = await captureEnvelope(createMonitoring(LOOPBACK_DSN), new RangeError());
 
@@ -87,6 +93,18 @@ test.each([
   const envelope = await captureEnvelope(createMonitoring(LOOPBACK_DSN), error);
 
   expect(envelope).not.toMatch(/192\.0\.2\.42|Living Room/);
+});
+
+test.each([
+  ['serial', 'FAKETV000001'],
+  ['installId', '6f1c2d9e-8a34-4b57-9c10-2e7d5a4b3c21'],
+  ['purchase code', 'H7QK-3M9D-XW2F-8TNB'],
+])('sends no %s from a failed query', async (_name, value) => {
+  const error = new DrizzleQueryError('update', [value]);
+
+  const envelope = await captureEnvelope(createMonitoring(LOOPBACK_DSN), error);
+
+  expect(envelope).not.toContain(value);
 });
 
 test.each([

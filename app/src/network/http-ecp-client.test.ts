@@ -36,6 +36,15 @@ describe('sendKeypress', () => {
     expect(await client.sendKeypress(ADDRESS, 'Select')).toEqual(err(expectedError));
   });
 
+  test('reports a 404 as an unexpected status', async () => {
+    const { client, player } = await createTestClient();
+    jest.spyOn(player, 'routeRequest').mockReturnValue({ status: 404 });
+
+    const result = await client.sendKeypress(ADDRESS, 'Select');
+
+    expect(result).toEqual(err({ kind: 'unexpected-status', httpStatus: 404 }));
+  });
+
   test('does not retry after a connection reset', async () => {
     const { client, player } = await createTestClient({ fault: 'resetting' });
 

@@ -25,6 +25,10 @@ test('shows the payment instructions as text', async () => {
   expect(await fetchCheckoutHtml()).toContain('Pay &lt;b&gt;Example &amp; Co&lt;/b&gt;');
 });
 
+test('has no field that could collect card details', async () => {
+  expect(await fetchCheckoutHtml()).not.toMatch(/<(form|input|textarea|iframe)\b/);
+});
+
 test('shows the code in place of the instructions once paid', async () => {
   const { purchaseCode } = await server.confirmPayment(paymentRef);
 

@@ -19,9 +19,10 @@ test('returns to Remote after a launch', async () => {
 
 test.each([
   ['Player not responding', { fault: 'silent' }],
+  ['Player not responding', { fault: 'unavailable' }],
   ["Enable control by mobile apps in the player's network settings", { fault: 'refusing' }],
   ['That channel is no longer installed', { channels: [{ id: '103', name: 'Daily News' }] }],
-])('stays on Channels with the toast "%s"', async (message, tvFields) => {
+])('stays on Channels with the toast "%s" for a TV with %j', async (message, tvFields) => {
   const { tv } = await openFeature('Channels');
   Object.assign(tv, tvFields);
 
@@ -39,6 +40,18 @@ test('removes a channel that is no longer installed', async () => {
   await pressButton('Cinema');
 
   expect(listTileNames()).toEqual(['Daily News']);
+});
+
+test('keeps the player connected when a channel is no longer installed', async () => {
+  const { tv, phone } = await openFeature('Channels');
+  tv.channels = [{ id: '103', name: 'Daily News' }];
+
+  await pressButton('Cinema');
+
+  expect(phone.announcements).toEqual([
+    'Living Room TV: Connected',
+    'That channel is no longer installed',
+  ]);
 });
 
 test('ignores a second tap while a launch is pending', async () => {

@@ -1,9 +1,11 @@
 import { colors } from '@swipe-remote/app/src/components/theme';
+import { listPlayers } from '@swipe-remote/app/src/database/player-repository';
 import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
-import { pressButton } from '../../support/app/controls';
+import { changeText, pressButton } from '../../support/app/controls';
+import { openFeature, openKeyboard } from '../../support/app/feature-screens';
 import { performTap } from '../../support/app/gestures';
 import { getHeaderLabel, listToasts } from '../../support/app/remote-screen';
 import { renderApp, SAVED_TV } from '../../support/app/render-app';
@@ -95,4 +97,39 @@ describe('after a refused key', () => {
 
     expect(getHeaderLabel()).toBe('Living Room TV, Connected');
   });
+});
+
+describe('a player that refused a key and reports no mode', () => {
+  const options = { beforeLaunch: ({ tv }) => (tv.controlMode = 'unreported') };
+
+  test('still needs permission after it accepts a character', async () => {
+    const { tv, field } = await openKeyboard(options);
+    tv.fault = 'refusing';
+    await pressButton('Enter');
+    tv.fault = null;
+
+    await changeText(field, 'a');
+    await pressButton('Close');
+
+    expect(getHeaderLabel()).toBe('Living Room TV, Needs permission');
+  });
+
+  test('still needs permission after it accepts a launch', async () => {
+    const { tv } = await openFeature('Channels', options);
+    await pressButton('Close');
+    tv.fault = 'refusing';
+    await performTap();
+    tv.fault = null;
+
+    await pressButton('Channels');
+    await pressButton('Cinema');
+
+    expect(getHeaderLabel()).toBe('Living Room TV, Needs permission');
+  });
+});
+
+test('keeps the saved MAC address while control is disabled', async () => {
+  const { sqlite } = await renderAppWithMode('disabled');
+
+  expect(listPlayers(sqlite.database)).toMatchObject([{ macAddress: '02:00:00:00:00:01' }]);
 });

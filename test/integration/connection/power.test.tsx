@@ -77,6 +77,14 @@ describe('a sleeping TV', () => {
     expect(listMagicPackets(lan)).toEqual([`ffffffffffff${'020000000001'.repeat(16)}`]);
   });
 
+  test('gets another magic packet each second', async () => {
+    const { lan } = await startWake();
+
+    await advanceTime(3000);
+
+    expect(listMagicPackets(lan)).toHaveLength(4);
+  });
+
   test.each([
     ['its saved address', '192.0.2.10'],
     ['a new address', '192.0.2.77'],

@@ -2,7 +2,7 @@ import { NO_WIFI_STATUS } from '@swipe-remote/dev/fakes/fake-system-status';
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
-import { openTab, pressButton } from '../../support/app/controls';
+import { changeText, openTab, pressButton } from '../../support/app/controls';
 import { WIFI_STATUS } from '../../support/app/fake-phone';
 import { performSwipe, performTap } from '../../support/app/gestures';
 import { startScan } from '../../support/app/players-screen';
@@ -61,6 +61,18 @@ describe('without Wi-Fi', () => {
     expect(lan.udp.sentPackets).toEqual([]);
   });
 
+  test('sends no request from an open Add by IP form', async () => {
+    const { lan, phone } = await renderApp();
+    await openTab('Players');
+    await pressButton('Add by IP');
+    await changeText(screen.getByLabelText('IP address'), SAVED_TV.ip);
+    await phone.setNetworkStatus(NO_WIFI_STATUS);
+
+    await pressButton('Add player');
+
+    expect(lan.traffic.requestUrls).toEqual([]);
+  });
+
   test('connects as soon as Wi-Fi is available', async () => {
     const { phone } = await renderOfflineApp();
 
@@ -110,4 +122,28 @@ test('keeps the scan results when the same network is reported again', async () 
   await phone.setNetworkStatus({ ...WIFI_STATUS, subnet: { ...WIFI_STATUS.subnet } });
 
   expect(screen.getByRole('button', { name: /Bedroom/ })).toBeOnTheScreen();
+});
+
+describe('a change to another Wi-Fi network', () => {
+  const otherNetwork = { ...WIFI_STATUS, subnet: { phoneIp: '198.51.100.100', prefixLength: 24 } };
+
+  test('refreshes the status', async () => {
+    const { tv, phone } = await renderApp({ players: [SAVED_TV] });
+    tv.isPoweredOn = false;
+
+    await phone.setNetworkStatus(otherNetwork);
+
+    expect(getHeaderLabel()).toBe('Living Room TV, Standby');
+  });
+
+  test('restarts a running scan in the new subnet', async () => {
+    const { lan, stick, phone } = await renderApp();
+    lan.udp.fault = 'multicast-dropped';
+    lan.movePlayer(stick, '198.51.100.101');
+    await startScan();
+
+    await phone.setNetworkStatus(otherNetwork);
+
+    expect(screen.getByRole('button', { name: /Bedroom/ })).toBeOnTheScreen();
+  });
 });

@@ -172,3 +172,17 @@ test('a swipe on Remote drops the input that was pending when Keyboard closed', 
 
   expect(tv.receivedKeys).toEqual(['Lit_a', 'Down']);
 });
+
+test('a launch drops the input that was pending when Keyboard closed', async () => {
+  const { tv, field } = await openKeyboard();
+  tv.delayMs = 500;
+  await changeText(field, 'abc');
+  tv.delayMs = 0;
+  await pressButton('Close');
+  await pressButton('Channels');
+
+  await pressButton('Cinema');
+  await advanceTime(1000);
+
+  expect(tv.receivedKeys).toEqual(['Lit_a']);
+});

@@ -26,6 +26,15 @@ test('Find players lists each player before the scan ends', async () => {
   expect(screen.getAllByRole('button', { name: /Living Room TV|Bedroom/ })).toHaveLength(2);
 });
 
+test('lists a player once when it responds at two addresses', async () => {
+  const { lan, stick } = await renderApp();
+  await lan.addPlayer(stick.profile, '192.0.2.77');
+
+  await startScan();
+
+  expect(screen.getAllByRole('button', { name: /Bedroom/ })).toHaveLength(1);
+});
+
 test.each([
   [4999, 'Scanning…'],
   [5000, 'Scan'],

@@ -10,6 +10,15 @@ const PENDING_TITLE = 'Waiting for your payment';
 const UNLOCKED_TITLE = 'Full version unlocked';
 const UNREACHABLE_MESSAGE = "Couldn't reach the store. Check your connection and try again";
 
+test.each([
+  ['Keyboard', 'Type searches and sign-ins'],
+  ['Channels', 'Open any channel in one tap'],
+])('Unlock lists %s as part of the full version', async (_feature, description) => {
+  await openUnlock();
+
+  expect(screen.getByText(description)).toBeOnTheScreen();
+});
+
 describe('Buy', () => {
   test('contacts no server before Unlock opens', async () => {
     const { paymentService } = await renderApp();

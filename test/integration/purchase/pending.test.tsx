@@ -1,3 +1,4 @@
+import { entitlementTable } from '@swipe-remote/app/src/database/schema';
 import { FAKE_PURCHASE_CODE } from '@swipe-remote/dev/fakes/fake-payment-service';
 import { screen } from '@testing-library/react-native';
 
@@ -129,5 +130,16 @@ describe('a late response', () => {
     await advanceTime(1000);
 
     expect(screen.getByText(UNLOCKED_TITLE)).toBeOnTheScreen();
+  });
+
+  test('to a poll from before a rejected Restore is discarded', async () => {
+    const { paymentService, sqlite } = await startPurchase('refused');
+    delayNextResponse(paymentService, 'getEntitlement', 1000);
+    await advanceTime(3000);
+    await submitPurchaseCode('AAAA-AAAA-AAAA-AAAA');
+
+    await advanceTime(1000);
+
+    expect(sqlite.database.select().from(entitlementTable).get().status).toBe('pending');
   });
 });

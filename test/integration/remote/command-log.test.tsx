@@ -42,3 +42,13 @@ test('keeps the last 20 commands', async () => {
 
   expect(store.getState().commandLog.map(({ key }) => key)).toEqual(Array(20).fill('Down'));
 });
+
+test('records a typed character as Lit', async () => {
+  const { store, actions } = await createTestStore();
+
+  await actions.createTextTransport(SAVED_TV.id).sendCharacter('ж');
+
+  expect(store.getState().commandLog).toEqual([
+    { key: 'Lit', at: expect.any(String), ok: true, error: null },
+  ]);
+});

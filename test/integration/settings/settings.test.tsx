@@ -93,6 +93,15 @@ describe('repeat speed', () => {
     expect(tv.receivedKeys).toHaveLength(expectedCount);
   });
 
+  test('ranges from 100 to 300 ms', async () => {
+    await openSettings();
+
+    expect(screen.getByTestId('repeat-speed-slider').props).toMatchObject({
+      minimumValue: 100,
+      maximumValue: 300,
+    });
+  });
+
   test('survives a restart', async () => {
     const { restartApp } = await openSettings();
     await slideRepeatSpeed(220);
@@ -155,4 +164,12 @@ describe('Send feedback', () => {
 
     expect(screen.queryByText(/@/)).toBeNull();
   });
+});
+
+test('opens the gesture guide', async () => {
+  await openSettings();
+
+  await pressButton('Gesture guide');
+
+  expect(screen.getByRole('heading', { name: 'Gesture guide' })).toBeOnTheScreen();
 });

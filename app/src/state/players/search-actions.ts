@@ -44,6 +44,7 @@ export function createSearchActions(
       subnet,
       signal: search.signal,
       onPlayerFound: (player) => {
+        // A new id keeps the timeouts of keys sent to the old address from overriding this result.
         tracker.recordDeviceInfo(player, tracker.createRequestId());
         onPlayerFound(player);
       },

@@ -65,6 +65,15 @@ test('shows the fetched list as "cached" after a restart without Wi-Fi', async (
   expect(screen.getByText('cached')).toBeOnTheScreen();
 });
 
+test('sends no request for an expired list without Wi-Fi', async () => {
+  const { lan } = await openFeature('Channels', {
+    channels: createCache(72),
+    beforeLaunch: ({ phone }) => phone.setNetworkStatus(NO_WIFI_STATUS),
+  });
+
+  expect(lan.traffic.requestUrls).toEqual([]);
+});
+
 test('refreshes an expired list when Wi-Fi returns', async () => {
   const { phone } = await openFeature('Channels', {
     channels: createCache(72),
@@ -74,6 +83,18 @@ test('refreshes an expired list when Wi-Fi returns', async () => {
   await phone.setNetworkStatus(WIFI_STATUS);
 
   expect(screen.getByText('12 on Living Room TV')).toBeOnTheScreen();
+});
+
+test('does not label a refreshed list "cached" when an older refresh times out', async () => {
+  const { tv } = await openFeature('Channels');
+  tv.fault = 'silent';
+  await pullToRefresh();
+  tv.fault = null;
+  await pullToRefresh();
+
+  await advanceTime(1500);
+
+  expect(screen.queryByText('cached')).toBeNull();
 });
 
 test("does not show another player's list", async () => {

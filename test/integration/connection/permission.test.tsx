@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
 import { changeText, pressButton } from '../../support/app/controls';
-import { openFeature, openKeyboard } from '../../support/app/feature-screens';
+import { openFeature, openKeyboard, pullToRefresh } from '../../support/app/feature-screens';
 import { performTap } from '../../support/app/gestures';
 import { getHeaderLabel, listToasts } from '../../support/app/remote-screen';
 import { renderApp, SAVED_TV } from '../../support/app/render-app';
@@ -132,4 +132,13 @@ test('keeps the saved MAC address while control is disabled', async () => {
   const { sqlite } = await renderAppWithMode('disabled');
 
   expect(listPlayers(sqlite.database)).toMatchObject([{ macAddress: '02:00:00:00:00:01' }]);
+});
+
+test('shows the banner after a refused channel refresh', async () => {
+  const { tv } = await openFeature('Channels');
+  tv.controlMode = 'limited';
+
+  await pullToRefresh();
+
+  expect(screen.getByRole('button', { name: REFUSAL_MESSAGE })).toBeOnTheScreen();
 });

@@ -115,6 +115,20 @@ describe('a sleeping TV', () => {
     expect(listToasts()).toEqual(expectedToasts);
   });
 
+  test('without a saved MAC address gets PowerOn once it responds', async () => {
+    const { lan, tv } = await renderApp({
+      players: [{ ...SAVED_TV, macAddress: null }],
+      beforeLaunch: (app) => app.lan.removePlayer(app.tv),
+    });
+    await pressButton('Power');
+    await advanceTime(1500);
+
+    lan.movePlayer(tv, SAVED_TV.ip);
+    await advanceTime(1000);
+
+    expect(tv.receivedKeys).toEqual(['PowerOn']);
+  });
+
   test('is woken once when Power is pressed twice', async () => {
     const { lan, tv } = await pressPowerOnSleepingTv();
     await advanceTime(500);

@@ -186,3 +186,16 @@ test('a launch drops the input that was pending when Keyboard closed', async () 
 
   expect(tv.receivedKeys).toEqual(['Lit_a']);
 });
+
+test('a swipe on Remote drops an Enter that was pending when Keyboard closed', async () => {
+  const { tv, field } = await openKeyboard();
+  tv.delayMs = 100;
+  await changeText(field, 'a');
+  await pressButton('Enter');
+  await pressButton('Close');
+
+  await performSwipe('Down');
+  await advanceTime(1000);
+
+  expect(tv.receivedKeys).toEqual(['Lit_a', 'Down']);
+});

@@ -7,7 +7,7 @@ import { openTab, pressButton } from '../../support/app/controls';
 import { WIFI_STATUS } from '../../support/app/fake-phone';
 import { performSwipe, performTap } from '../../support/app/gestures';
 import { listSavedRows, startScan } from '../../support/app/players-screen';
-import { getHeaderLabel } from '../../support/app/remote-screen';
+import { getHeaderLabel, switchPlayer } from '../../support/app/remote-screen';
 import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 const NEW_IP = '192.0.2.77';
@@ -116,6 +116,18 @@ describe('the recovery search', () => {
     const { lan } = await renderApp({ players: [SAVED_TV], beforeLaunch });
 
     await advanceTime(30_000);
+
+    expect(isSearchRunning(lan)).toBe(false);
+  });
+
+  test('does not run for a player that is no longer active', async () => {
+    const { lan } = await renderApp({
+      players: [SAVED_TV, SAVED_STICK],
+      beforeLaunch: ({ tv }) => (tv.fault = 'silent'),
+    });
+    await switchPlayer(/Bedroom/);
+
+    await advanceTime(1500);
 
     expect(isSearchRunning(lan)).toBe(false);
   });

@@ -86,6 +86,23 @@ describe('an empty scan', () => {
     expect(screen.getByText(NOTHING_FOUND_MESSAGE)).toBeOnTheScreen();
   });
 
+  test('is not repeated on return to the foreground while a player is active', async () => {
+    const { lan, phone } = await renderApp({
+      players: [{ ...SAVED_TV, ip: '198.51.100.10' }],
+      beforeLaunch: ({ lan, tv, stick }) => {
+        lan.udp.fault = 'multicast-dropped';
+        lan.movePlayer(tv, '198.51.100.10');
+        lan.removePlayer(stick);
+      },
+    });
+    await startScan();
+    await advanceTime(5000);
+
+    await phone.setLifecycleState('active');
+
+    expect(lan.traffic.pendingCount).toBe(0);
+  });
+
   test('offers Open Settings on iOS only', async () => {
     const expectedCount = { ios: 1, android: 0 }[Platform.OS];
     await scanEmptyNetwork();

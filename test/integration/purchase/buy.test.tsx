@@ -91,6 +91,15 @@ describe('polling', () => {
     expect(getEntitlement).toHaveBeenCalledTimes(expectedCount);
   });
 
+  test('writes nothing while the purchase stays pending', async () => {
+    const { sqlite } = await startPurchase('pending');
+    sqlite.writeQueries.length = 0;
+
+    await advanceTime(6000);
+
+    expect(sqlite.writeQueries).toEqual([]);
+  });
+
   test('makes Keyboard and Channels available after a confirmation', async () => {
     await startPurchase('confirmed');
 

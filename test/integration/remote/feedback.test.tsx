@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { advanceTime } from '../../support/app/app-time';
 import { pressButton } from '../../support/app/controls';
+import { openFeature } from '../../support/app/feature-screens';
 import { performSwipeAndHold, performTap, startTouch } from '../../support/app/gestures';
 import { listToasts, openQuickSwitch } from '../../support/app/remote-screen';
 import { renderApp, SAVED_TV } from '../../support/app/render-app';
@@ -13,6 +14,18 @@ describe('haptics', () => {
     tv.delayMs = 1000;
 
     await performTap();
+
+    expect(phone.haptics).toEqual(['command']);
+  });
+
+  test.each([
+    ['Power', () => renderApp({ players: [SAVED_TV] })],
+    ['Cinema', () => openFeature('Channels')],
+    ['Enter', () => openFeature('Keyboard')],
+  ])('plays the pulse for the %s button', async (buttonName, openScreen) => {
+    const { phone } = await openScreen();
+
+    await pressButton(buttonName);
 
     expect(phone.haptics).toEqual(['command']);
   });

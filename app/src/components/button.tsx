@@ -20,6 +20,7 @@ import {
   sizes,
   spacing,
 } from './theme';
+import { useIsLargeTextLayout } from './use-is-large-text-layout';
 
 const VARIANTS = {
   primary: { backgroundColor: colors.accent, color: 'onAccent' },
@@ -49,6 +50,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { backgroundColor, color } = VARIANTS[isBusy ? 'tinted' : variant];
+  const isLargeText = useIsLargeTextLayout();
   return (
     <Pressable
       role="button"
@@ -64,7 +66,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon glyph={icon} color={color} />}
+      {!isBusy && !isLargeText && icon && <Icon glyph={icon} color={color} />}
       <AppText
         variant="label"
         color={color}

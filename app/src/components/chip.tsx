@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
 import { Icon, type IconGlyph } from './icon';
 import { centered, getTint, iconSizes, maxFontScales, radii, spacing, type Tone } from './theme';
+import { useIsLargeTextLayout } from './use-is-large-text-layout';
 
 export function Chip({
   icon,
@@ -14,9 +15,10 @@ export function Chip({
   label: string;
   tone: Tone;
 }): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
   return (
     <View style={[styles.chip, { backgroundColor: getTint(tone) }]}>
-      {icon && <Icon glyph={icon} color={tone} size={iconSizes.sm} />}
+      {!isLargeText && icon && <Icon glyph={icon} color={tone} size={iconSizes.sm} />}
       <AppText variant="captionLabel" color={tone} maxFontSizeMultiplier={maxFontScales.fixed}>
         {label}
       </AppText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { XIcon } from './icons';
-import { sizes, spacing } from './theme';
+import { maxFontScales, sizes, spacing } from './theme';
 
 export function HeaderBar({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.bar}>{children}</View>;
@@ -45,7 +45,7 @@ export function ModalHeader({
           {accessory}
         </View>
         {subtitle !== undefined && (
-          <AppText variant="caption" numberOfLines={1}>
+          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.fixed}>
             {subtitle}
           </AppText>
         )}

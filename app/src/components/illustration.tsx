@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -11,6 +11,8 @@ import Animated, {
 import { centered, colors, getTint, radii, type Tone } from './theme';
 
 const PULSE_DURATION_MS = 1400;
+const MIN_DIAMETER_DP = 56;
+const MAX_DIAMETER_DP = 200;
 
 interface Ring {
   diameter: `${number}%`;
@@ -31,15 +33,23 @@ interface IllustrationProps {
   isPulsing?: boolean;
 }
 
-/** An icon inside concentric rings. It takes only the height that its siblings leave free. */
+/**
+ * An icon inside concentric rings. It takes only the height that its siblings leave free, and is
+ * hidden when that is too little.
+ */
 export function Illustration({
   icon: Glyph,
   tone = 'accent',
   isPulsing = false,
 }: IllustrationProps): ReactElement {
+  const [isTooSmall, setIsTooSmall] = useState(false);
   return (
-    <View aria-hidden style={styles.frame}>
-      <View style={styles.square}>
+    <View
+      aria-hidden
+      onLayout={({ nativeEvent }) => setIsTooSmall(nativeEvent.layout.height < MIN_DIAMETER_DP)}
+      style={styles.frame}
+    >
+      <View style={[styles.square, isTooSmall && styles.hidden]}>
         {RINGS.map((ring) => (
           <View key={ring.diameter} style={getRingStyle(ring, tone)} />
         ))}
@@ -76,6 +86,7 @@ function getRingStyle({ diameter, fillOpacity, borderOpacity }: Ring, tone: Tone
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'stretch', alignItems: 'center', flexGrow: 1, minHeight: 72, maxHeight: 200 },
+  frame: { alignSelf: 'stretch', alignItems: 'center', flexGrow: 1, maxHeight: MAX_DIAMETER_DP },
   square: { ...centered, position: 'absolute', height: '100%', aspectRatio: 1 },
+  hidden: { opacity: 0 },
 });

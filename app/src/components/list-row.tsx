@@ -10,6 +10,7 @@ import {
 
 import { AppText } from './app-text';
 import { type ColorName, controlStates, sizes, spacing } from './theme';
+import { useIsLargeTextLayout } from './use-is-large-text-layout';
 
 export interface ListRowProps {
   title: string;
@@ -29,9 +30,10 @@ export function ListRow({
   trailing,
   style,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeTextLayout();
   return (
     <View style={[styles.row, style]}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.texts}>
         <AppText variant={details.length > 0 ? 'label' : 'body'} color={titleColor}>
           {title}

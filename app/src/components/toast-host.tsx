@@ -7,7 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { CircleAlertIcon, InfoIcon } from './icons';
-import { colors, outlinedSurface, radii, sizes, spacing } from './theme';
+import { colors, maxFontScales, outlinedSurface, radii, sizes, spacing } from './theme';
 
 const TOAST_CONFIG: ToastConfig = {
   error: (params) => <ToastPill {...params} />,
@@ -37,7 +37,12 @@ function ToastPill({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
   return (
     <View aria-hidden={!isVisible} style={styles.pill}>
       <Icon glyph={isError ? CircleAlertIcon : InfoIcon} color={isError ? 'danger' : 'accent'} />
-      <AppText variant="notice" role="alert" style={styles.message}>
+      <AppText
+        variant="notice"
+        role="alert"
+        maxFontSizeMultiplier={maxFontScales.fixed}
+        style={styles.message}
+      >
         {text1}
       </AppText>
     </View>

@@ -9,6 +9,7 @@ import {
 
 import { AppText } from '../../components/app-text';
 import { maxFontScales, spacing } from '../../components/theme';
+import { useIsLargeTextLayout } from '../../components/use-is-large-text-layout';
 import type { KeyCommand } from '../../domain/keys';
 import { selectHasLocalNetwork } from '../../state/connection/selectors';
 import { useSelector } from '../../state/store-context';
@@ -20,6 +21,7 @@ import { type Size, SurfaceCard } from './surface-card';
 import { useGestures } from './use-gestures';
 
 const CAPTION_HEIGHT_DP = 38;
+const WRAPPED_CAPTION_HEIGHT_DP = 62;
 
 interface GestureSurfaceProps {
   /** Must be stable: a new function cancels the touch in progress. */
@@ -45,10 +47,11 @@ export function GestureSurface({
   const { responderHandlers, motion, lastKey, isOverlayOpen } = useGestures(onCommand);
   const cardRef = useRef<View>(null);
   const caption = isOverlayOpen ? overlayHint : hint;
+  const captionHeight = useIsLargeTextLayout() ? WRAPPED_CAPTION_HEIGHT_DP : CAPTION_HEIGHT_DP;
 
   /** Excludes the caption's height on both sides, so that the drawing stays centred. */
   function getDrawingArea({ width, height }: Size): Size {
-    const captionHeight = overlayHint === undefined ? 0 : CAPTION_HEIGHT_DP;
+    if (overlayHint === undefined) return { width, height };
     return { width, height: Math.max(height - 2 * captionHeight, 0) };
   }
 

@@ -9,6 +9,7 @@ import { KEY_APPEARANCE } from './key-appearance';
 import { RadialSlot } from './radial-slot';
 import type { Size } from './surface-card';
 
+const MIN_RADIUS_DP = 18;
 const MAX_RADIUS_DP = 128;
 const RADIUS_RATIO = 0.35;
 
@@ -18,7 +19,7 @@ interface GuidesProps {
   highlightOpacity: SharedValue<number>;
 }
 
-/** The four arrows and the centre dot. They take no touches. */
+/** The four arrows and the centre dot. They take no touches, and are hidden if they would overlap. */
 export function Guides({ areaSize, highlightedKey, highlightOpacity }: GuidesProps): ReactElement {
   const radiusX = Math.min(MAX_RADIUS_DP, areaSize.width * RADIUS_RATIO);
   const radiusY = Math.min(MAX_RADIUS_DP, areaSize.height * RADIUS_RATIO);
@@ -30,7 +31,7 @@ export function Guides({ areaSize, highlightedKey, highlightOpacity }: GuidesPro
   }));
 
   return (
-    <View testID="guide-arrows" style={styles.guides}>
+    <View testID="guide-arrows" style={[styles.guides, radiusY < MIN_RADIUS_DP && styles.hidden]}>
       <View style={[styles.centerRing, getCircleStyle(radiusY / 2)]}>
         <View style={styles.dot} />
         {highlightedKey === 'Select' && (
@@ -53,6 +54,7 @@ export function Guides({ areaSize, highlightedKey, highlightOpacity }: GuidesPro
 
 const styles = StyleSheet.create({
   guides: { ...StyleSheet.absoluteFill, ...centered },
+  hidden: { opacity: 0 },
   centerRing: { borderWidth: 1, borderColor: colors.track },
   dot: { ...getCircleStyle(10), backgroundColor: colors.guide },
   highlightedDot: { position: 'absolute', backgroundColor: colors.accent },

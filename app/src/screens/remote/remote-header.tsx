@@ -6,7 +6,13 @@ import { HeaderBar } from '../../components/headers';
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
 import { ChevronDownIcon, PowerIcon } from '../../components/icons';
-import { colors, controlStates, getCircleStyle, spacing } from '../../components/theme';
+import {
+  colors,
+  controlStates,
+  getCircleStyle,
+  maxFontScales,
+  spacing,
+} from '../../components/theme';
 import type { Player } from '../../domain/player';
 import {
   CONNECTION_STATUS_LABELS,
@@ -52,7 +58,9 @@ export function RemoteHeader({ player }: { player: Player }): ReactElement {
             testID="connection-dot"
             style={[styles.dot, { backgroundColor: DOT_COLORS[status] }]}
           />
-          <AppText variant="caption">{statusLabel}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.fixed}>
+            {statusLabel}
+          </AppText>
         </View>
       </Pressable>
       {player.hasPowerControl && (

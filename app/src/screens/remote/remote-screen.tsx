@@ -8,10 +8,10 @@ import { selectActivePlayer } from '../../state/players/selectors';
 import { selectHasSentCommand } from '../../state/review/selectors';
 import { selectIsButtonMode } from '../../state/settings/selectors';
 import { useActions, useSelector } from '../../state/store-context';
+import { ConnectionBanner } from '../connection/connection-banner';
 import { ButtonPad } from '../controls/button-pad';
 import { GestureSurface } from '../controls/gesture-surface';
 import { SurfaceCard } from '../controls/surface-card';
-import { ConnectionBanner } from '../connection/connection-banner';
 import { NoPlayerState } from '../players/no-player-state';
 import { useReviewPrompt } from '../review/use-review-prompt';
 import { FeatureBar } from './feature-bar';
@@ -63,7 +63,7 @@ function PlayerControls({ hasVolumeControl }: { hasVolumeControl: boolean }): Re
   return (
     <GestureSurface
       onCommand={sendCommand}
-      hint={hasSentCommand ? undefined : 'Swipe to move · tap for OK · hold for more'}
+      hint={hasSentCommand ? undefined : 'Swipe to move · tap for OK · hold\u00a0for\u00a0more'}
       overlayHint="Swipe to choose · lift to cancel"
       style={styles.controls}
     >

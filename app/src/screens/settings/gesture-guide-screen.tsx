@@ -28,7 +28,7 @@ const SECTIONS = [
       {
         icon: TimerIcon,
         name: 'Hold, then swipe',
-        effect: '←\u00a0Back   ↓\u00a0Home   →\u00a0Info   ↑\u00a0Replay',
+        effect: '← Back   → Info\n↓ Home   ↑ Replay',
       },
     ],
   },

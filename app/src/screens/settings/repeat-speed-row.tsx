@@ -7,7 +7,7 @@ import { AppText } from '../../components/app-text';
 import { Icon } from '../../components/icon';
 import { GaugeIcon } from '../../components/icons';
 import { ListRow } from '../../components/list-row';
-import { colors, sizes, spacing } from '../../components/theme';
+import { colors, maxFontScales, sizes, spacing } from '../../components/theme';
 import { MAX_REPEAT_MS, MIN_REPEAT_MS } from '../../domain/app-state';
 import { useActions, useSelector } from '../../state/store-context';
 
@@ -39,7 +39,9 @@ export function RepeatSpeedRow(): ReactElement {
         style={styles.labelRow}
       />
       <View style={styles.sliderRow}>
-        <AppText variant="caption">Faster</AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.fixed}>
+          Faster
+        </AppText>
         {/* The native slider is not adjustable with VoiceOver. */}
         <View
           accessible
@@ -65,7 +67,9 @@ export function RepeatSpeedRow(): ReactElement {
             style={styles.slider}
           />
         </View>
-        <AppText variant="caption">Slower</AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.fixed}>
+          Slower
+        </AppText>
       </View>
     </>
   );

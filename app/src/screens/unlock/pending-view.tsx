@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { AsyncButton } from '../../components/async-button';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { ClockIcon, RefreshCwIcon } from '../../components/icons';
-import { ListRow } from '../../components/list-row';
+import { spacing } from '../../components/theme';
 import { useActions, useSelector } from '../../state/store-context';
 import { RestoreButton } from './restore-button';
 import { UnlockLayout } from './unlock-layout';
@@ -35,16 +36,24 @@ export function PendingView(): ReactElement {
       }
     >
       <Card>
-        <ListRow
-          title="Your reference"
-          titleColor="secondaryText"
-          trailing={
-            <AppText variant="label" selectable>
-              {paymentRef}
-            </AppText>
-          }
-        />
+        <View style={styles.reference}>
+          <AppText color="secondaryText">Your reference</AppText>
+          <AppText variant="label" selectable>
+            {paymentRef}
+          </AppText>
+        </View>
       </Card>
     </UnlockLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  reference: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    padding: spacing.lg,
+  },
+});

@@ -21,7 +21,7 @@ export function UnlockedView({ onDone }: { onDone: () => void }): ReactElement {
       icon={CheckIcon}
       tone="success"
       title={TITLE}
-      message="Keyboard and Channels are ready. Keep this code to restore on a new phone."
+      message="Keyboard and Channels are ready. Keep this code for your next phone."
       buttons={<Button label="Done" onPress={onDone} />}
     >
       {purchaseCode !== null && <PurchaseCodeCard purchaseCode={purchaseCode} />}
@@ -74,9 +74,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.lg,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
-  code: { fontSize: 19, letterSpacing: 0.2 },
+  code: { fontSize: 18, letterSpacing: 0 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { minHeight: sizes.touchTarget },
 });

@@ -55,6 +55,8 @@ export function TextField({
 const styles = StyleSheet.create({
   field: {
     ...outlinedSurface,
+    // Translucent, so that it stands out on a screen and on a sheet alike.
+    backgroundColor: getTint('accent', 0.07),
     borderRadius: radii.tile,
     flexDirection: 'row',
     alignItems: 'center',

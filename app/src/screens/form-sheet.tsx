@@ -1,13 +1,14 @@
 import { useForm, useSelector } from '@tanstack/react-form';
 import type { Result } from 'neverthrow';
 import type { ReactElement } from 'react';
-import type { TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { AppText } from '../components/app-text';
 import { Button } from '../components/button';
 import { Sheet } from '../components/sheet';
 import { SheetHeading } from '../components/sheet-heading';
 import { TextField } from '../components/text-field';
+import { maxFontScales, spacing } from '../components/theme';
 import { type AppError, getErrorMessage } from '../domain/error-messages';
 import { useCloseModal } from './routes';
 import { useAnnouncement } from './use-announcement';
@@ -60,12 +61,9 @@ export function FormSheet({
     if (!isSubmitting) void form.handleSubmit();
   }
 
-  return (
-    <Sheet
-      onClose={closeModal}
-      footer={<Button label={submitLabel} isBusy={isSubmitting} onPress={handleSubmit} />}
-    >
-      <SheetHeading title={title} description={description} />
+  // In the footer, the field and its error stay visible when the keyboard leaves little height.
+  const footer = (
+    <>
       <form.Field name="input">
         {(field) => (
           <TextField
@@ -81,10 +79,26 @@ export function FormSheet({
         )}
       </form.Field>
       {errorMessage !== undefined && (
-        <AppText variant="caption" color="danger">
+        <AppText variant="caption" color="danger" maxFontSizeMultiplier={maxFontScales.fixed}>
           {errorMessage}
         </AppText>
       )}
+      <Button
+        label={submitLabel}
+        isBusy={isSubmitting}
+        onPress={handleSubmit}
+        style={styles.submitButton}
+      />
+    </>
+  );
+
+  return (
+    <Sheet onClose={closeModal} footer={footer}>
+      <SheetHeading title={title} description={description} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  submitButton: { marginTop: spacing.xs },
+});

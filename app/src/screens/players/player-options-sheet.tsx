@@ -30,11 +30,11 @@ export function PlayerOptionsSheet({ route }: PlayerOptionsSheetProps): ReactEle
   const [step, setStep] = useState<Step>('menu');
   if (!player) return null;
   if (step === 'rename') return <RenameForm player={player} onDone={closeModal} />;
+  if (step === 'delete') return <DeleteConfirmation player={player} onDone={closeModal} />;
 
   return (
     <Sheet onClose={closeModal}>
-      {step === 'menu' && <Menu player={player} onSelect={setStep} />}
-      {step === 'delete' && <DeleteConfirmation player={player} onDone={closeModal} />}
+      <Menu player={player} onSelect={setStep} />
     </Sheet>
   );
 }
@@ -99,14 +99,20 @@ function DeleteConfirmation({ player, onDone }: StepProps): ReactElement {
   }
 
   return (
-    <>
+    <Sheet
+      onClose={onDone}
+      footer={
+        <>
+          <Button label="Delete player" variant="danger" onPress={handleDelete} />
+          <Button label="Cancel" variant="secondary" onPress={onDone} />
+        </>
+      }
+    >
       <SheetHeading
         title={`Delete ${player.name}?`}
-        description="It is removed from this phone only. A scan finds it again."
+        description="It is removed from this phone only. Scan to add it again."
       />
-      <Button label="Delete player" variant="danger" onPress={handleDelete} />
-      <Button label="Cancel" variant="secondary" onPress={onDone} />
-    </>
+    </Sheet>
   );
 }
 

@@ -9,6 +9,9 @@ import { PlusIcon, RadarIcon } from '../../components/icons';
 import { Screen } from '../../components/screen';
 import { SectionTitle } from '../../components/section-title';
 import { spacing } from '../../components/theme';
+import { useIsLargeTextLayout } from '../../components/use-is-large-text-layout';
+import { useScrollIntoView } from '../../components/use-scroll-into-view';
+import type { DiscoveredPlayer, Player } from '../../domain/player';
 import { selectHasLocalNetwork } from '../../state/connection/selectors';
 import { selectFoundPlayers, selectScanOutcome } from '../../state/players/selectors';
 import { useActions, useSelector } from '../../state/store-context';
@@ -30,32 +33,47 @@ export function PlayersScreen(): ReactElement {
       {savedPlayers.length + foundPlayers.length === 0 ? (
         <ScanEmptyState />
       ) : (
-        <ScrollView contentContainerStyle={styles.lists}>
-          {savedPlayers.length > 0 && (
-            <>
-              <SectionTitle title="Saved" />
-              <Card>
-                {savedPlayers.map((player) => (
-                  <SavedPlayerRow key={player.id} player={player} />
-                ))}
-              </Card>
-            </>
-          )}
-          {foundPlayers.length > 0 && (
-            <>
-              <SectionTitle title="Found" />
-              <Card>
-                {foundPlayers.map((player) => (
-                  <FoundPlayerRow key={player.deviceInfo.serial} player={player} />
-                ))}
-              </Card>
-            </>
-          )}
-          <ScanFooter hasFoundPlayers={foundPlayers.length > 0} />
-        </ScrollView>
+        <PlayerLists savedPlayers={savedPlayers} foundPlayers={foundPlayers} />
       )}
       <ActionBar isDisabled={!hasLocalNetwork} />
     </Screen>
+  );
+}
+
+interface PlayerListsProps {
+  savedPlayers: Player[];
+  foundPlayers: DiscoveredPlayer[];
+}
+
+function PlayerLists({ savedPlayers, foundPlayers }: PlayerListsProps): ReactElement {
+  // The saved players can fill the screen, and a scan's results are below them.
+  const { scrollViewRef, handleTargetLayout } = useScrollIntoView();
+  return (
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.lists}>
+      {savedPlayers.length > 0 && (
+        <>
+          <SectionTitle title="Saved" />
+          <Card>
+            {savedPlayers.map((player) => (
+              <SavedPlayerRow key={player.id} player={player} />
+            ))}
+          </Card>
+        </>
+      )}
+      <View onLayout={handleTargetLayout}>
+        {foundPlayers.length > 0 && (
+          <>
+            <SectionTitle title="Found" />
+            <Card>
+              {foundPlayers.map((player) => (
+                <FoundPlayerRow key={player.deviceInfo.serial} player={player} />
+              ))}
+            </Card>
+          </>
+        )}
+        <ScanFooter hasFoundPlayers={foundPlayers.length > 0} />
+      </View>
+    </ScrollView>
   );
 }
 
@@ -63,14 +81,16 @@ function ActionBar({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const navigation = useRootNavigation();
   const { startScan } = useActions();
   const outcome = useSelector(selectScanOutcome);
+  const isLargeText = useIsLargeTextLayout();
+  const isScanning = outcome === 'scanning';
 
   return (
     <View style={styles.actionBar}>
       <Button
-        label={outcome === 'scanning' ? 'Scanning…' : 'Scan'}
+        label={isScanning && !isLargeText ? 'Scanning…' : 'Scan'}
         icon={RadarIcon}
         variant={outcome === 'permissionDenied' ? 'secondary' : 'primary'}
-        isBusy={outcome === 'scanning'}
+        isBusy={isScanning}
         isDisabled={isDisabled}
         onPress={() => void startScan()}
         style={styles.action}

@@ -14,6 +14,9 @@ import { type ScanOutcome, selectScanOutcome } from '../../state/players/selecto
 import { useAppStore, useSelector } from '../../state/store-context';
 import { ScanProgress } from './scan-progress';
 
+/** Leaves room for a small illustration. */
+const DENIED_MESSAGE_HEIGHT_DP = 220;
+
 const SCAN_PROMPT: IllustratedMessageProps = {
   icon: RadarIcon,
   title: 'Find your player',
@@ -56,7 +59,7 @@ export function ScanEmptyState(): ReactElement {
 export function ScanFooter({ hasFoundPlayers }: { hasFoundPlayers: boolean }): ReactElement {
   const outcome = useSelector(selectScanOutcome);
   return (
-    <View aria-live="polite" style={styles.footer}>
+    <View aria-live="polite" style={outcome !== 'idle' && styles.footer}>
       {outcome === 'scanning' && <ScanProgress />}
       {outcome === 'found' && !hasFoundPlayers && (
         <AppText variant="caption" isCentered>
@@ -68,7 +71,11 @@ export function ScanFooter({ hasFoundPlayers }: { hasFoundPlayers: boolean }): R
           {SCAN_MESSAGES.nothingFound.message}
         </AppText>
       )}
-      {outcome === 'permissionDenied' && <IllustratedMessage {...SCAN_MESSAGES.permissionDenied} />}
+      {outcome === 'permissionDenied' && (
+        <View style={styles.deniedMessage}>
+          <IllustratedMessage {...SCAN_MESSAGES.permissionDenied} />
+        </View>
+      )}
       <OpenSettingsButton outcome={outcome} />
     </View>
   );
@@ -92,4 +99,5 @@ function OpenSettingsButton({ outcome }: { outcome: ScanOutcome }): ReactElement
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xl },
+  deniedMessage: { minHeight: DENIED_MESSAGE_HEIGHT_DP },
 });

@@ -1,15 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { AsyncButton } from '../../components/async-button';
-import { Banner } from '../../components/banner';
 import { Card } from '../../components/card';
 import { IconTile } from '../../components/icon-tile';
-import {
-  CircleAlertIcon,
-  KeyboardIcon,
-  LayoutGridIcon,
-  SparklesIcon,
-} from '../../components/icons';
+import { KeyboardIcon, LayoutGridIcon, SparklesIcon } from '../../components/icons';
 import { ListRow } from '../../components/list-row';
 import { getErrorMessage } from '../../domain/error-messages';
 import { useActions, useSelector } from '../../state/store-context';
@@ -30,6 +24,7 @@ export function OfferView(): ReactElement {
       title="Get the full version"
       titleVariant="title"
       message={`${formattedPrice ?? 'Pay'} once.\nNo subscription, no account.`}
+      errorMessage={errorMessage}
       buttons={
         <>
           <AsyncButton label="Buy" onPress={buyFullVersion} />
@@ -37,9 +32,6 @@ export function OfferView(): ReactElement {
         </>
       }
     >
-      {errorMessage !== undefined && (
-        <Banner icon={CircleAlertIcon} tone="danger" message={errorMessage} />
-      )}
       <Card>
         <ListRow
           title="Keyboard"

@@ -13,7 +13,6 @@ export function RestoreSheet(): ReactElement {
     <FormSheet
       title="Restore your purchase"
       description="Enter the code you got after paying."
-
       label="Purchase code"
       inputProps={{ autoCapitalize: 'characters', placeholder: 'XXXX-XXXX-XXXX-XXXX' }}
       submitLabel="Restore"

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Chip } from '../../components/chip';
-import { spacing } from '../../components/theme';
+import { colors, radii, spacing } from '../../components/theme';
 import type { RemoteKey } from '../../domain/keys';
 import { KEY_APPEARANCE } from './key-appearance';
 
@@ -22,5 +22,12 @@ export function KeyChip({ remoteKey, opacity }: KeyChipProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: { position: 'absolute', top: spacing.xl, alignSelf: 'center' },
+  chip: {
+    position: 'absolute',
+    top: spacing.xl,
+    alignSelf: 'center',
+    borderRadius: radii.full,
+    // Opaque, because on a short card the chip covers the guides.
+    backgroundColor: colors.surface,
+  },
 });

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
-  clamp,
+  interpolate,
   type SharedValue,
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
-import { Icon } from '../../components/icon';
+import { Icon, type IconGlyph } from '../../components/icon';
 import {
   centered,
   type ColorName,
@@ -18,6 +18,8 @@ import {
   getTint,
   iconSizes,
   outlinedSurface,
+  radii,
+  sizes,
   spacing,
 } from '../../components/theme';
 import { useMountProgress } from '../../components/use-mount-progress';
@@ -29,14 +31,21 @@ import type { Size } from './surface-card';
 
 const RADIUS_DP = 108;
 const OPTION_DIAMETER_DP = 86;
-/** The area in which the overlay fits without scaling. */
+const ROW_OPTION_WIDTH_DP = 60;
+const ROW_DIRECTIONS: Direction[] = ['Left', 'Up', 'Down', 'Right'];
+/** The area in which the ring fits without scaling. */
 const FULL_SIZE: Size = { width: 326, height: 310 };
-const MIN_SCALE = 0.3;
+/** Below this scale the labels are illegible, so the options form a row instead of a ring. */
+const MIN_RING_SCALE = 0.7;
+const ENTRY_SCALE = 0.8;
 const HIGHLIGHT_TIMING = { duration: 80 };
 
-interface SecondaryOverlayProps {
-  areaSize: Size;
+interface AimProps {
   aimedDirection: SharedValue<Direction | null>;
+}
+
+interface SecondaryOverlayProps extends AimProps {
+  areaSize: Size;
 }
 
 export function SecondaryOverlay({
@@ -44,57 +53,87 @@ export function SecondaryOverlay({
   aimedDirection,
 }: SecondaryOverlayProps): ReactElement {
   const fitScale = Math.min(areaSize.width / FULL_SIZE.width, areaSize.height / FULL_SIZE.height);
+  const isRow = fitScale < MIN_RING_SCALE;
+  const scale = isRow ? 1 : Math.min(fitScale, 1);
   const progress = useMountProgress(durationsMs.fast);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ scale: clamp(fitScale, MIN_SCALE, 1) * (0.8 + 0.2 * progress.get()) }],
+    transform: [{ scale: scale * interpolate(progress.get(), [0, 1], [ENTRY_SCALE, 1]) }],
   }));
 
   return (
     <Animated.View style={[styles.overlay, entryStyle]}>
-      <View style={styles.ring} />
-      {DIRECTIONS.map((direction) => (
-        <RadialSlot key={direction} direction={direction} radius={RADIUS_DP}>
-          <Option direction={direction} aimedDirection={aimedDirection} />
-        </RadialSlot>
-      ))}
+      {isRow ? (
+        <OptionRow aimedDirection={aimedDirection} />
+      ) : (
+        <OptionRing aimedDirection={aimedDirection} />
+      )}
     </Animated.View>
   );
 }
 
-interface OptionProps {
-  direction: Direction;
-  aimedDirection: SharedValue<Direction | null>;
-}
-
-function Option({ direction, aimedDirection }: OptionProps): ReactElement {
-  const highlightStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(aimedDirection.get() === direction ? 1 : 0, HIGHLIGHT_TIMING),
-  }));
+function OptionRing({ aimedDirection }: AimProps): ReactElement {
   return (
-    <View style={styles.option}>
-      <OptionLabel direction={direction} color="text" />
-      <Animated.View aria-hidden style={[styles.highlight, highlightStyle]}>
-        <OptionLabel direction={direction} color="onAccent" />
-      </Animated.View>
+    <View style={styles.ring}>
+      {DIRECTIONS.map((direction) => (
+        <RadialSlot key={direction} direction={direction} radius={RADIUS_DP}>
+          <Option
+            direction={direction}
+            aimedDirection={aimedDirection}
+            icon={KEY_APPEARANCE[SWIPE_KEYS.secondary[direction]].icon}
+            style={styles.ringOption}
+          />
+        </RadialSlot>
+      ))}
     </View>
   );
 }
 
-function OptionLabel({
-  direction,
-  color,
-}: {
-  direction: Direction;
-  color: ColorName;
-}): ReactElement {
-  const { icon, label } = KEY_APPEARANCE[SWIPE_KEYS.secondary[direction]];
+/** A position in the row shows no direction, so each option has its arrow as its icon. */
+function OptionRow({ aimedDirection }: AimProps): ReactElement {
   return (
-    <View style={styles.label}>
-      <Icon glyph={icon} color={color} size={iconSizes.lg} />
-      <AppText variant="captionLabel" color={color} allowFontScaling={false}>
-        {label}
-      </AppText>
+    <View style={styles.row}>
+      {ROW_DIRECTIONS.map((direction) => (
+        <Option
+          key={direction}
+          direction={direction}
+          aimedDirection={aimedDirection}
+          icon={KEY_APPEARANCE[direction].icon}
+          style={styles.rowOption}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface OptionProps extends AimProps {
+  direction: Direction;
+  icon: IconGlyph;
+  style: ViewStyle;
+}
+
+function Option({ direction, aimedDirection, icon, style }: OptionProps): ReactElement {
+  const highlightStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(aimedDirection.get() === direction ? 1 : 0, HIGHLIGHT_TIMING),
+  }));
+
+  function renderLabel(color: ColorName): ReactElement {
+    return (
+      <>
+        <Icon glyph={icon} color={color} size={iconSizes.lg} />
+        <AppText variant="captionLabel" color={color} allowFontScaling={false}>
+          {KEY_APPEARANCE[SWIPE_KEYS.secondary[direction]].label}
+        </AppText>
+      </>
+    );
+  }
+
+  return (
+    <View>
+      <View style={[styles.option, style]}>{renderLabel('text')}</View>
+      <Animated.View aria-hidden style={[styles.highlight, style, highlightStyle]}>
+        {renderLabel('onAccent')}
+      </Animated.View>
     </View>
   );
 }
@@ -102,15 +141,14 @@ function OptionLabel({
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, ...centered },
   ring: { ...getCircleStyle(2 * RADIUS_DP), borderWidth: 1, borderColor: getTint('accent', 0.2) },
-  option: {
-    ...getCircleStyle(OPTION_DIAMETER_DP),
-    ...outlinedSurface,
-    backgroundColor: colors.floating,
+  ringOption: { ...getCircleStyle(OPTION_DIAMETER_DP), gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  rowOption: {
+    ...centered,
+    width: ROW_OPTION_WIDTH_DP,
+    height: sizes.button,
+    borderRadius: radii.tile,
   },
-  highlight: {
-    ...getCircleStyle(OPTION_DIAMETER_DP + spacing.sm),
-    position: 'absolute',
-    backgroundColor: colors.accent,
-  },
-  label: { alignItems: 'center', gap: spacing.xs },
+  option: { ...outlinedSurface, backgroundColor: colors.floating },
+  highlight: { position: 'absolute', backgroundColor: colors.accent, transform: [{ scale: 1.08 }] },
 });

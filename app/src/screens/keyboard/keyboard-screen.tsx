@@ -15,6 +15,7 @@ import { GestureSurface } from '../controls/gesture-surface';
 import { NoPlayerState } from '../players/no-player-state';
 import { useCloseModal } from '../routes';
 import { EditingBar } from './editing-bar';
+import { FieldCaptions } from './field-captions';
 import { LiveTextField } from './live-text-field';
 import { NavigationButtons } from './navigation-buttons';
 import { useLiveText } from './use-live-text';
@@ -39,6 +40,9 @@ export function KeyboardScreen(): ReactElement {
 
 function TextEditor({ playerId }: { playerId: string }): ReactElement {
   const { text, hasFailed, synchronizer, changeText, sendCommand } = useLiveText(playerId);
+  const status = useSelector(selectConnectionStatus);
+  // A banner replaces the controls, because both do not fit above a small phone's keyboard.
+  const hasBanner = status === 'offline' || status === 'needsPermission';
 
   // After a failure the player holds incomplete text, which Enter must not submit.
   function handleSubmit(): void {
@@ -54,7 +58,16 @@ function TextEditor({ playerId }: { playerId: string }): ReactElement {
         onChangeText={changeText}
         onSubmit={handleSubmit}
       />
-      <NavigationArea onCommand={sendCommand} />
+      {hasBanner ? (
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <ConnectionBanner />
+        </ScrollView>
+      ) : (
+        <>
+          <FieldCaptions text={text} hasFailed={hasFailed} />
+          <NavigationArea onCommand={sendCommand} />
+        </>
+      )}
       <EditingBar
         hasFailed={hasFailed}
         onClear={synchronizer.clearText}
@@ -65,18 +78,8 @@ function TextEditor({ playerId }: { playerId: string }): ReactElement {
   );
 }
 
-/** A banner replaces the controls, because both do not fit above a small phone's keyboard. */
 function NavigationArea({ onCommand }: { onCommand: (command: KeyCommand) => void }): ReactElement {
   const isButtonMode = useSelector(selectIsButtonMode);
-  const status = useSelector(selectConnectionStatus);
-
-  if (status === 'offline' || status === 'needsPermission') {
-    return (
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-        <ConnectionBanner />
-      </ScrollView>
-    );
-  }
   if (isButtonMode) return <NavigationButtons onCommand={onCommand} />;
   return <GestureSurface onCommand={onCommand} style={styles.surface} />;
 }

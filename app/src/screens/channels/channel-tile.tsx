@@ -1,6 +1,13 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
 import {
@@ -14,6 +21,8 @@ import {
 } from '../../components/theme';
 import { type Channel, getInitials } from '../../domain/channel';
 import { TILE_ASPECT_RATIO } from './grid-row';
+
+const INITIALS_DELAY_MS = 300;
 
 interface ChannelTileProps {
   channel: Channel;
@@ -44,7 +53,7 @@ export function ChannelTile({
     >
       <View>
         <View style={styles.artwork}>
-          {!isIconLoaded && <AppText variant="heading">{getInitials(channel.name)}</AppText>}
+          {!isIconLoaded && <Initials name={channel.name} />}
           <Image
             source={{ uri: baseUrl + channel.iconUrl, cacheKey }}
             cachePolicy="memory-disk"
@@ -66,6 +75,22 @@ export function ChannelTile({
         {channel.name}
       </AppText>
     </Pressable>
+  );
+}
+
+/** Appears after a delay, so that it does not flash before an icon that loads promptly. */
+function Initials({ name }: { name: string }): ReactElement {
+  const opacity = useSharedValue(0);
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    const fadeIn = withTiming(1, { duration: durationsMs.fast });
+    opacity.set(withDelay(INITIALS_DELAY_MS, fadeIn, ReduceMotion.Never));
+  }, [opacity]);
+
+  return (
+    <Animated.View style={opacityStyle}>
+      <AppText variant="heading">{getInitials(name)}</AppText>
+    </Animated.View>
   );
 }
 

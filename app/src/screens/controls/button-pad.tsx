@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
 import {
@@ -21,16 +22,25 @@ import { type Size, SurfaceCard } from './surface-card';
 const SECONDARY_KEYS: RemoteKey[] = ['Back', 'Home', 'InstantReplay', 'Info'];
 const MIN_DIAMETER_DP = 160;
 const MAX_DIAMETER_DP = 290;
+const MAX_CARD_RATIOS: Size = { width: 0.82, height: 0.62 };
+/** Lengths as fractions of the pad's diameter. */
+const PAD_RATIOS = { arrowOffset: 0.34, arrow: 0.3, select: 0.36, secondaryButton: 0.21 };
 
 /** Replaces the gesture surface in button mode. */
 export function ButtonPad(): ReactElement {
   return (
     <SurfaceCard>
       {(cardSize) => (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, cardSize.width === 0 && styles.unmeasured]}
+        >
           <DirectionPad diameter={getPadDiameter(cardSize)} />
           <SecondaryButtons
-            diameter={Math.max(sizes.touchTarget, getPadDiameter(cardSize) * 0.21)}
+            diameter={Math.max(
+              sizes.touchTarget,
+              getPadDiameter(cardSize) * PAD_RATIOS.secondaryButton,
+            )}
           />
         </ScrollView>
       )}
@@ -39,7 +49,8 @@ export function ButtonPad(): ReactElement {
 }
 
 function getPadDiameter({ width, height }: Size): number {
-  return Math.max(MIN_DIAMETER_DP, Math.min(MAX_DIAMETER_DP, width * 0.82, height * 0.62));
+  const diameter = Math.min(width * MAX_CARD_RATIOS.width, height * MAX_CARD_RATIOS.height);
+  return clamp(diameter, MIN_DIAMETER_DP, MAX_DIAMETER_DP);
 }
 
 function DirectionPad({ diameter }: { diameter: number }): ReactElement {
@@ -47,19 +58,23 @@ function DirectionPad({ diameter }: { diameter: number }): ReactElement {
   return (
     <View style={[styles.pad, getCircleStyle(diameter)]}>
       {DIRECTIONS.map((direction) => (
-        <RadialSlot key={direction} direction={direction} radius={diameter * 0.34}>
+        <RadialSlot
+          key={direction}
+          direction={direction}
+          radius={diameter * PAD_RATIOS.arrowOffset}
+        >
           <KeyButton
             remoteKey={direction}
             onCommand={sendCommand}
             iconSize={30}
-            style={getCircleStyle(diameter * 0.3)}
+            style={getCircleStyle(diameter * PAD_RATIOS.arrow)}
           />
         </RadialSlot>
       ))}
       <KeyButton
         remoteKey="Select"
         onCommand={sendCommand}
-        style={[styles.select, getCircleStyle(diameter * 0.36)]}
+        style={[styles.select, getCircleStyle(diameter * PAD_RATIOS.select)]}
         pressedStyle={controlStates.pressed}
       >
         <AppText variant="heading" color="onAccent">
@@ -99,6 +114,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
   },
+  // Otherwise the pad would appear at its minimum diameter for one frame.
+  unmeasured: { opacity: 0 },
   pad: { ...outlinedSurface, backgroundColor: colors.raised },
   select: { backgroundColor: colors.accent },
   secondaryRow: { alignSelf: 'stretch', flexDirection: 'row', justifyContent: 'space-evenly' },

@@ -97,7 +97,10 @@ export function createTouchAnimator(motion: TouchMotion): TouchAnimator {
   function animateKey(key: RemoteKey): void {
     motion.keyHighlightOpacity.set(1);
     // Reduce Motion would skip the delay, and hide the key's name before it can be read.
-    const fadeOut = withTiming(0, { duration: durationsMs.normal });
+    const fadeOut = withTiming(0, {
+      duration: durationsMs.normal,
+      reduceMotion: ReduceMotion.System,
+    });
     motion.keyHighlightOpacity.set(withDelay(KEY_HIGHLIGHT_MS, fadeOut, ReduceMotion.Never));
 
     if (key !== 'Select' && key !== 'Play') return;

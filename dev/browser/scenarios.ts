@@ -51,6 +51,12 @@ const unreachablePlayers: Player[] = [
   }),
 );
 
+const PERMISSION_DENIED: Scenario = {
+  udpFault: 'send-denied',
+  // The denial is inferred from a unicast send, which needs a second host in the subnet.
+  networkStatus: { hasLocalNetwork: true, subnet: { phoneIp: LOOPBACK_IP, prefixLength: 30 } },
+};
+
 const SCENARIOS: Record<string, Scenario> = {
   locked: { players },
   unlocked: { players, entitlement: UNLOCKED_ENTITLEMENT },
@@ -66,17 +72,14 @@ const SCENARIOS: Record<string, Scenario> = {
     entitlement: UNLOCKED_ENTITLEMENT,
   },
   'no-channels': { players: [createSavedPlayer(EMPTY_PLAYER)], entitlement: UNLOCKED_ENTITLEMENT },
-  'permission-denied': {
-    udpFault: 'send-denied',
-    // The denial is inferred from a unicast send, which needs a second host in the subnet.
-    networkStatus: { hasLocalNetwork: true, subnet: { phoneIp: LOOPBACK_IP, prefixLength: 30 } },
-  },
-  'no-players': { udpFault: 'multicast-dropped' },
+  'permission-denied': PERMISSION_DENIED,
+  'permission-revoked': { ...PERMISSION_DENIED, players: unreachablePlayers.slice(1, 4) },
+  'no-players': { udpFault: 'multicast-dropped', entitlement: UNLOCKED_ENTITLEMENT },
   'many-players': { players: [...players, ...unreachablePlayers] },
   'payment-refused': { players, paymentOutcome: 'refused' },
   'payment-pending': { players, paymentOutcome: 'pending' },
   'review-prompt': { players, appState: { sessionCount: 9 } },
-  'screen-reader': { players, isScreenReaderEnabled: true },
+  'screen-reader': { players, entitlement: UNLOCKED_ENTITLEMENT, isScreenReaderEnabled: true },
   'startup-failure': { players, hasStartupFailure: true },
 };
 

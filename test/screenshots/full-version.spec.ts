@@ -26,6 +26,32 @@ captureState('keyboard-no-wifi', async (page) => {
   await simulateSystemKeyboard(page);
 });
 
+captureState('keyboard-needs-permission', async (page) => {
+  await openFeature(page, 'Keyboard', 'needs-permission');
+  await simulateSystemKeyboard(page);
+});
+
+captureState('keyboard-button-mode', async (page) => {
+  await openFeature(page, 'Keyboard', 'screen-reader');
+  await simulateSystemKeyboard(page);
+});
+
+captureState('keyboard-swipe', async (page, touchscreen) => {
+  await openFeature(page, 'Keyboard');
+  await simulateSystemKeyboard(page);
+  await touchscreen.pressFingers();
+  await touchscreen.moveFingers({ x: 50 });
+});
+
+captureState('keyboard-overlay', async (page, touchscreen) => {
+  await openFeature(page, 'Keyboard');
+  await simulateSystemKeyboard(page);
+  await touchscreen.pressFingers();
+  await waitForText(page, 'Replay');
+});
+
+captureState('keyboard-no-player', (page) => openFeature(page, 'Keyboard', 'no-players'));
+
 captureState('channels', async (page) => {
   await openFeature(page, 'Channels');
   for (const name of [/^Daily News/, /^Nature/, /^Cinema/]) {
@@ -51,9 +77,16 @@ captureState('channels-loading', async (page) => {
   await openFeature(page, 'Channels');
 });
 
+captureState('channels-launching', async (page) => {
+  await page.route('**/launch/*', () => undefined);
+  await openFeature(page, 'Channels');
+  await tapButton(page, /^Nature/);
+});
+
 captureState('channels-no-match', async (page) => {
   await openFeature(page, 'Channels');
   await page.getByLabel('Search channels').fill('weather');
+  await simulateSystemKeyboard(page);
 });
 
 captureState('channels-cached', (page) => openFeature(page, 'Channels', 'no-wifi'));
@@ -63,3 +96,5 @@ captureState('channels-empty', (page) => openFeature(page, 'Channels', 'no-chann
 captureState('channels-error', (page) => openFeature(page, 'Channels', 'unreachable'));
 
 captureState('channels-refused', (page) => openFeature(page, 'Channels', 'needs-permission'));
+
+captureState('channels-no-player', (page) => openFeature(page, 'Channels', 'no-players'));

@@ -11,6 +11,14 @@ async function openPlayerOptions(page) {
   await tapButton(page, /^Options for Upstairs/);
 }
 
+async function submitIpAddress(page, ip) {
+  await openPlayers(page, 'locked');
+  await tapButton(page, 'Add by IP');
+  await simulateSystemKeyboard(page);
+  await page.getByRole('textbox').fill(ip);
+  await tapButton(page, 'Add player');
+}
+
 captureState('players-idle', (page) => openPlayers(page, 'no-players'));
 
 captureState('players-scanning', async (page) => {
@@ -37,16 +45,37 @@ captureState('players-permission-denied', async (page) => {
   await waitForText(page, 'Allow local network access');
 });
 
+captureState('players-permission-revoked', async (page) => {
+  await openPlayers(page, 'permission-revoked');
+  await tapButton(page, 'Scan');
+  await waitForText(page, 'Allow local network access');
+});
+
+captureState('players-nothing-new', async (page) => {
+  await openPlayers(page, 'locked');
+  await tapButton(page, 'Scan');
+  await waitForText(page, 'No new players found');
+});
+
 captureState('players-no-wifi', (page) => openPlayers(page, 'no-wifi'));
 
 captureState('players-many', (page) => openPlayers(page, 'many-players'));
 
-captureState('players-add-by-ip-invalid', async (page) => {
-  await openPlayers(page, 'locked');
-  await tapButton(page, 'Add by IP');
-  await page.getByRole('textbox').fill('127.0.0.420');
-  await tapButton(page, 'Add player');
-  await simulateSystemKeyboard(page);
+captureState('players-many-scanning', async (page) => {
+  await openPlayers(page, 'many-players');
+  await tapButton(page, 'Scan');
+});
+
+captureState('players-add-by-ip-invalid', (page) => submitIpAddress(page, '127.0.0.420'));
+
+captureState('players-add-by-ip-busy', async (page) => {
+  await page.route('http://127.0.0.42:8060/**', () => undefined);
+  await submitIpAddress(page, '127.0.0.42');
+});
+
+captureState('players-add-by-ip-unreachable', async (page) => {
+  await submitIpAddress(page, '127.0.0.42');
+  await waitForText(page, 'Nothing answered');
 });
 
 captureState('players-options', openPlayerOptions);

@@ -57,7 +57,7 @@ export function Sheet({ children, footer, onClose }: SheetProps): ReactElement {
           style={[styles.backdrop, { minHeight: top + spacing.sm }]}
         />
         <Animated.View style={[styles.sheet, { paddingBottom }, slideStyle]}>
-          <View style={styles.handleArea} {...dragResponder.panHandlers}>
+          <View testID="sheet-handle" style={styles.handleArea} {...dragResponder.panHandlers}>
             <View style={styles.handle} />
           </View>
           <ScrollView

@@ -45,6 +45,7 @@ export class FakePlayerServer extends FakePlayer {
   }
 
   async close(): Promise<void> {
+    this.heldRequests.clear();
     this.server.close().closeAllConnections();
     await once(this.server, 'close');
   }

@@ -8,7 +8,11 @@ const idleChecks = new Set<() => boolean>();
 /** Fakes timers and `Date` for the current test. Sockets keep running on the real event loop. */
 export function installFakeClock(): void {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  registerCleanup(() => void jest.useRealTimers());
+  registerCleanup(async () => {
+    // Closing a server fails its pending requests, and their handlers must not start real timers.
+    await waitForNetworkIdle();
+    jest.useRealTimers();
+  });
 }
 
 /** Stops the fake clock from advancing until `request` settles or `isIdle` returns true. */

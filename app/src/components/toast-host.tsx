@@ -2,40 +2,43 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { CircleAlertIcon, InfoIcon } from './icons';
 import { colors, maxFontScales, outlinedSurface, radii, sizes, spacing } from './theme';
 
-const TOAST_CONFIG: ToastConfig = {
-  error: (params) => <ToastPill {...params} />,
-  info: (params) => <ToastPill {...params} />,
-};
-
-/** Shows the toasts of one route, below its header or over it. */
-export function ToastHost({ isBelowHeader }: { isBelowHeader: boolean }): ReactElement | null {
+/** Shows the toasts of one route, below its header or in place of the header's title. */
+export function ToastHost({ isOverTitle }: { isOverTitle: boolean }): ReactElement | null {
   const { top } = useSafeAreaInsets();
   // The library uses whichever host rendered last, which could be one under a modal.
   const isFocused = useIsFocused();
   if (!isFocused) return null;
 
+  function renderToast(params: ToastConfigParams<unknown>): ReactElement {
+    return <ToastPill {...params} isOverTitle={isOverTitle} />;
+  }
+
   return (
     <View style={styles.host}>
       <Toast
-        config={TOAST_CONFIG}
+        config={{ error: renderToast, info: renderToast }}
         type="info"
-        topOffset={top + spacing.sm + (isBelowHeader ? sizes.header : 0)}
+        topOffset={top + spacing.sm + (isOverTitle ? 0 : sizes.header)}
       />
     </View>
   );
 }
 
-function ToastPill({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
+interface ToastPillProps extends ToastConfigParams<unknown> {
+  isOverTitle: boolean;
+}
+
+function ToastPill({ type, text1, isVisible, isOverTitle }: ToastPillProps): ReactElement {
   const isError = type === 'error';
   return (
-    <View aria-hidden={!isVisible} style={styles.pill}>
+    <View aria-hidden={!isVisible} style={[styles.pill, isOverTitle && styles.overTitle]}>
       <Icon glyph={isError ? CircleAlertIcon : InfoIcon} color={isError ? 'danger' : 'accent'} />
       <AppText
         variant="notice"
@@ -63,6 +66,13 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.xl,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
+  },
+  // Covers the whole title, and leaves the Close button visible.
+  overTitle: {
+    alignSelf: 'stretch',
+    minHeight: sizes.header - 2 * spacing.sm,
+    marginLeft: spacing.sm,
+    marginRight: spacing.xl + sizes.touchTarget + spacing.sm,
   },
   message: { flexShrink: 1 },
 });

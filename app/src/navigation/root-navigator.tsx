@@ -81,8 +81,8 @@ function renderWithToastHost({
   return (
     <>
       {children}
-      {/* A modal has a text field below its header. */}
-      <ToastHost isBelowHeader={route.name === 'Tabs'} />
+      {/* These two have a text field below the header. */}
+      <ToastHost isOverTitle={route.name === 'Keyboard' || route.name === 'Channels'} />
     </>
   );
 }

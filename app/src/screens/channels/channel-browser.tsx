@@ -37,7 +37,7 @@ export function ChannelBrowser({
       <EmptyState
         icon={SearchIcon}
         title="No matching channels"
-        message={`No channel on ${player.name} has that name.`}
+        message="Try another part of the name."
       >
         <Button label="Show all channels" onPress={() => setQuery('')} />
       </EmptyState>

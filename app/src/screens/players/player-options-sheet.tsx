@@ -110,7 +110,7 @@ function DeleteConfirmation({ player, onDone }: StepProps): ReactElement {
     >
       <SheetHeading
         title={`Delete ${player.name}?`}
-        description="It is removed from this phone only. Scan to add it again."
+        description={'It is removed from this phone only.\nScan to add it again.'}
       />
     </Sheet>
   );

@@ -33,6 +33,7 @@ export function UnlockLayout({
         contentContainerStyle={styles.content}
       >
         <IllustratedMessage {...messageProps} />
+        <View style={styles.section}>{children}</View>
         <View onLayout={handleTargetLayout}>
           {errorMessage !== undefined && (
             <View style={styles.section}>
@@ -40,7 +41,6 @@ export function UnlockLayout({
             </View>
           )}
         </View>
-        <View style={styles.section}>{children}</View>
       </ScrollView>
       <View style={styles.buttons}>{buttons}</View>
     </>

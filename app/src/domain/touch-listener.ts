@@ -6,7 +6,7 @@ export interface TouchListener {
   /** A further finger lands. */
   addFinger: (position: Point, fingerId: number) => void;
   moveTouch: (position: Point, fingerId?: number) => void;
-  /** A finger lifts or is cancelled. `endTouch` or `cancelTouch` follows the last one. */
+  /** A finger lifts while another stays down. */
   removeFinger: (fingerId: number) => void;
   endTouch: () => void;
   cancelTouch: () => void;

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/app/app-time';
-import { performTwoFingerSwipe, performTwoFingerTap, startTouch } from '../../support/app/gestures';
+import {
+  performTap,
+  performTwoFingerSwipe,
+  performTwoFingerTap,
+  startTouch,
+} from '../../support/app/gestures';
 import { renderApp, SAVED_STICK, SAVED_TV } from '../../support/app/render-app';
 
 test('sends only Play for a two-finger tap', async () => {
@@ -49,4 +54,29 @@ test('ignores a second finger that lands after a held button has sent its key', 
   await touch.endTouch();
 
   expect(tv.receivedKeys).toEqual(['VolumeUp']);
+});
+
+test('sends no Select when a finger brushes the surface twice beside a held swipe', async () => {
+  const { tv } = await renderApp({ players: [SAVED_TV] });
+  const touch = await startTouch();
+  await touch.moveInDirection('Down');
+
+  await touch.addSecondFinger();
+  await touch.liftSecondFinger();
+  await touch.addSecondFinger();
+  await touch.liftSecondFinger();
+
+  expect(tv.receivedKeys).toEqual(['Down']);
+});
+
+test('sends Select for a tap that follows two fingers lifted one after the other', async () => {
+  const { tv } = await renderApp({ players: [SAVED_TV] });
+  const touch = await startTouch();
+  await touch.addSecondFinger();
+  await touch.liftSecondFinger();
+  await touch.endTouch();
+
+  await performTap();
+
+  expect(tv.receivedKeys).toEqual(['Play', 'Select']);
 });

@@ -52,6 +52,10 @@ export async function startTouch({
     addSecondFinger: () =>
       deliverEvent(() => dispatchStart({ identifier: 1, pageX: x + FINGER_SPACING_DP, pageY: y })),
     liftFirstFinger: () => deliverEvent(() => dispatchEnd(getTouches().slice(0, 1))),
+    liftSecondFinger: () => deliverEvent(() => dispatchEnd(getTouches().slice(1))),
+    /** Lifts the first finger at a position that no move event has reported. */
+    endTouchAt: (pageX: number, pageY: number) =>
+      deliverEvent(() => dispatchEnd([{ identifier: 0, pageX, pageY }])),
     /** Lifts every finger that is down. */
     endTouch: () => deliverEvent(() => dispatchEnd(getTouches())),
     cancelTouch: () => deliverEvent(dispatchCancel),

@@ -40,6 +40,14 @@ export function createResponderHandlers(listeners: TouchListener[]): GestureResp
     return touchDowns.length > 1 && performance.now() - firstTouchDownAtMs >= REPEAT_DELAY_MS;
   }
 
+  /** Fabric releases the responder when any finger lifts, so the others can still be down. */
+  function hasRemainingFinger({ nativeEvent }: GestureResponderEvent): boolean {
+    const newFingers = nativeEvent.changedTouches.map(getFinger);
+    return nativeEvent.touches
+      .map(getFinger)
+      .some(({ id }) => reportedFingerIds.has(id) && !findFinger(newFingers, id));
+  }
+
   function hasStartedSwipe({ nativeEvent }: GestureResponderEvent): boolean {
     return nativeEvent.changedTouches.map(getFinger).some(({ id, position }) => {
       const touchDown = findFinger(touchDowns, id);
@@ -56,9 +64,15 @@ export function createResponderHandlers(listeners: TouchListener[]): GestureResp
     }
   }
 
+  function reportMoves({ nativeEvent }: GestureResponderEvent): void {
+    for (const { id, position } of nativeEvent.changedTouches.map(getFinger)) {
+      listeners.forEach((listener) => listener.moveTouch(position, id));
+    }
+  }
+
   return {
     onStartShouldSetResponderCapture: recordTouchDowns,
-    onStartShouldSetResponder: () => !isButtonHeld(),
+    onStartShouldSetResponder: (event) => !isButtonHeld() && !hasRemainingFinger(event),
     onMoveShouldSetResponderCapture: hasStartedSwipe,
     onResponderTerminationRequest: () => false,
     onResponderGrant: () => {
@@ -69,19 +83,20 @@ export function createResponderHandlers(listeners: TouchListener[]): GestureResp
     onResponderStart: ({ nativeEvent }) => {
       nativeEvent.changedTouches.map(getFinger).forEach(reportTouchDown);
     },
-    onResponderMove: ({ nativeEvent }) => {
-      for (const { id, position } of nativeEvent.changedTouches.map(getFinger)) {
-        listeners.forEach((listener) => listener.moveTouch(position, id));
-      }
-    },
-    // Also fires for a cancelled touch, before onResponderTerminate.
+    onResponderMove: reportMoves,
+    // Also fires for a cancelled touch, so the last finger is left to the two handlers below.
     onResponderEnd: ({ nativeEvent }) => {
       for (const { id } of nativeEvent.changedTouches.map(getFinger)) {
         reportedFingerIds.delete(id);
-        listeners.forEach((listener) => listener.removeFinger(id));
+        if (nativeEvent.touches.length > 0)
+          listeners.forEach((listener) => listener.removeFinger(id));
       }
     },
-    onResponderRelease: () => listeners.forEach((listener) => listener.endTouch()),
+    onResponderRelease: (event) => {
+      // iOS reports a finger's final position without a move event.
+      reportMoves(event);
+      listeners.forEach((listener) => listener.endTouch());
+    },
     onResponderTerminate: () => listeners.forEach((listener) => listener.cancelTouch()),
   };
 }

@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/icon-button';
 import { EyeIcon, EyeOffIcon } from '../../components/icons';
 import { TextField } from '../../components/text-field';
+import { removeLastCodePoint } from '../../domain/code-points';
 
 interface LiveTextFieldProps {
   text: string;
@@ -19,6 +20,14 @@ export function LiveTextField({
   onSubmit,
 }: LiveTextFieldProps): ReactElement {
   const [isHidden, setIsHidden] = useState(false);
+  const pressedKeyRef = useRef<string>(null);
+
+  function handleChangeText(input: string): void {
+    const isSecureOnIos = isHidden && Platform.OS === 'ios';
+    onChangeText(isSecureOnIos ? restoreClearedText(input, text, pressedKeyRef.current) : input);
+    pressedKeyRef.current = null;
+  }
+
   return (
     <TextField
       label="Text to type"
@@ -30,7 +39,8 @@ export function LiveTextField({
       importantForAutofill="no"
       smartInsertDelete={false}
       submitBehavior="submit"
-      onChangeText={onChangeText}
+      onKeyPress={({ nativeEvent }) => (pressedKeyRef.current = nativeEvent.key)}
+      onChangeText={handleChangeText}
       onSubmitEditing={onSubmit}
       style={styles.input}
       trailing={
@@ -43,6 +53,12 @@ export function LiveTextField({
       }
     />
   );
+}
+
+/** iOS empties a secure field at the first keystroke after it is hidden or focused. */
+function restoreClearedText(input: string, previousText: string, key: string | null): string {
+  if (key === 'Backspace') return input === '' ? removeLastCodePoint(previousText) : input;
+  return input === key ? previousText + key : input;
 }
 
 const styles = StyleSheet.create({

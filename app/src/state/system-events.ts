@@ -33,6 +33,8 @@ export function subscribeToSystemEvents({ store, actions, services }: AppStore):
 
     if (wasInBackground) setState({ isSessionCounted: false });
     wasInBackground = false;
+    // iOS raises no event for a change of Wi-Fi network while the app is in the background.
+    void services.networkMonitor.getStatus().then(handleNetworkChange);
     repeatEmptyScan();
     runForegroundChecks();
   }

@@ -136,6 +136,19 @@ describe('a change to another Wi-Fi network', () => {
     expect(getHeaderLabel()).toBe('Living Room TV, Standby');
   });
 
+  test('is noticed on return from the background, where it raises no event', async () => {
+    const { lan, stick, phone } = await renderApp();
+    lan.udp.fault = 'multicast-dropped';
+    lan.movePlayer(stick, '198.51.100.101');
+    await phone.setLifecycleState('background');
+    jest.spyOn(phone.services.networkMonitor, 'getStatus').mockResolvedValue(otherNetwork);
+
+    await phone.setLifecycleState('active');
+    await startScan();
+
+    expect(screen.getByRole('button', { name: /Bedroom/ })).toBeOnTheScreen();
+  });
+
   test('restarts a running scan in the new subnet', async () => {
     const { lan, stick, phone } = await renderApp();
     lan.udp.fault = 'multicast-dropped';

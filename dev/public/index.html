@@ -16,6 +16,8 @@
         margin: 0;
         overflow: hidden;
         overscroll-behavior: none;
+        /* Chromium otherwise replays a swipe's last touchmove inside the next touch. */
+        touch-action: none;
         background: #06070a;
       }
       #root {

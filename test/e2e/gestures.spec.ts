@@ -25,6 +25,20 @@ test('a long press and a swipe down send Home', async ({ page, touchscreen, acce
   await expect.poll(() => acceptedCommands).toEqual(['8060/keypress/Home']);
 });
 
+test('a swipe does not affect the long press after it', async ({
+  page,
+  touchscreen,
+  acceptedCommands,
+}) => {
+  await touchscreen.swipeFingers({ x: 120 });
+
+  await touchscreen.pressFingers();
+  await waitForText(page, 'lift to cancel');
+  await touchscreen.moveFingers({ y: 80 });
+
+  await expect.poll(() => acceptedCommands.at(-1)).toBe('8060/keypress/Home');
+});
+
 test('a two-finger tap sends only Play', async ({ touchscreen, acceptedCommands }) => {
   await touchscreen.tapFingers({ fingerCount: 2 });
 

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -12,6 +13,7 @@ import { colors, maxFontScales, outlinedSurface, radii, sizes, spacing } from '.
 /** Shows the toasts of one route, below its header or in place of the header's title. */
 export function ToastHost({ isOverTitle }: { isOverTitle: boolean }): ReactElement | null {
   const { top } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // The library uses whichever host rendered last, which could be one under a modal.
   const isFocused = useIsFocused();
   if (!isFocused) return null;
@@ -25,6 +27,7 @@ export function ToastHost({ isOverTitle }: { isOverTitle: boolean }): ReactEleme
       <Toast
         config={{ error: renderToast, info: renderToast }}
         type="info"
+        animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
         topOffset={top + spacing.sm + (isOverTitle ? 0 : sizes.header)}
       />
     </View>

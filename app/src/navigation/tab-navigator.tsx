@@ -2,13 +2,14 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconGlyph } from '../components/icon';
 import { PointerIcon, Settings2Icon, TvMinimalIcon } from '../components/icons';
-import { colors, fonts, sizes, spacing } from '../components/theme';
+import { colors, controlStates, fonts, sizes, spacing } from '../components/theme';
 import { PlayersScreen } from '../screens/players/players-screen';
 import { RemoteScreen } from '../screens/remote/remote-screen';
 import type { TabParamList } from '../screens/routes';
@@ -25,6 +26,9 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarAllowFontScaling: false,
+        tabBarButton: (props) => (
+          <PlatformPressable {...props} pressOpacity={controlStates.pressed.opacity} />
+        ),
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: sizes.row + bottom }],

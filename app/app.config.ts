@@ -57,8 +57,15 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // Players serve plain HTTP, which Android release builds block by default.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // Players serve plain HTTP, which Android release builds block by default.
+        android: { usesCleartextTraffic: true },
+        // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },

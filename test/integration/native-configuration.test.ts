@@ -46,6 +46,12 @@ describe('iOS', () => {
     });
   });
 
+  test('adopts the scene life cycle, without which an iOS 27 SDK build does not launch', () => {
+    expect(defaultBuild.infoPlist).toHaveProperty(
+      'UIApplicationSceneManifest.UISceneConfigurations',
+    );
+  });
+
   test('launches in the dark appearance', () => {
     expect(defaultBuild.infoPlist).toMatchObject({
       UIUserInterfaceStyle: 'Dark',

@@ -2,9 +2,12 @@ import '../support/native-modules/fake-netinfo-module';
 import '../support/native-modules/fake-sqlite-module';
 import { fakeSentryModule, LOOPBACK_DSN } from '../support/native-modules/fake-sentry-module';
 
-import { configure, renderAsync, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
+import initSqlJs from 'sql.js';
 
+import { advanceTime } from '../support/app/app-time';
+import { installFakeClock } from '../support/network/fake-clock';
 import { BUILD_ENVIRONMENT } from '../support/phone-build/build-environment';
 
 // jest-expo's mock of this native module returns no UUID.
@@ -12,12 +15,11 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 
 const fakeSplashScreenModule = { preventAutoHideAsync: jest.fn(), hide: jest.fn() };
 
-// The first launch compiles SQLite's WebAssembly, which can exceed the default of 1 s.
-configure({ asyncUtilTimeout: 20_000 });
-
 let RootComponent;
 
-beforeAll(() => {
+beforeAll(async () => {
+  // Compiles SQLite's WebAssembly, so that a launch needs no real time.
+  await initSqlJs();
   globalThis.expo.modules.ExpoSplashScreen = fakeSplashScreenModule;
   Object.assign(process.env, BUILD_ENVIRONMENT, { EXPO_PUBLIC_SENTRY_DSN: LOOPBACK_DSN });
   const registerSpy = jest.spyOn(AppRegistry, 'registerComponent');
@@ -28,10 +30,16 @@ beforeAll(() => {
   RootComponent = getRootComponent();
 });
 
-test('starts on "No player selected"', async () => {
-  await renderAsync(<RootComponent />);
+async function launchApp() {
+  installFakeClock();
+  render(<RootComponent />);
+  await advanceTime(0);
+}
 
-  expect(await screen.findByText('No player selected')).toBeOnTheScreen();
+test('starts on "No player selected"', async () => {
+  await launchApp();
+
+  expect(screen.getByText('No player selected')).toBeOnTheScreen();
 });
 
 test('keeps the splash screen up while the app starts', () => {
@@ -41,8 +49,7 @@ test('keeps the splash screen up while the app starts', () => {
 test('hides the splash screen once the first screen renders', async () => {
   fakeSplashScreenModule.hide.mockClear();
 
-  await renderAsync(<RootComponent />);
-  await screen.findByText('No player selected');
+  await launchApp();
 
   expect(fakeSplashScreenModule.hide).toHaveBeenCalledTimes(1);
 });

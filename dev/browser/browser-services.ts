@@ -33,7 +33,7 @@ export function createBrowserServices(scenario: Scenario): Services {
     },
     systemUi: createBrowserSystemUi(),
     appInfo: { version: appManifest.version, feedbackEmail: DEV_FEEDBACK_EMAIL },
-    playHaptic: (event) => console.debug('Haptic', event),
+    playHaptic: () => undefined,
     createUuid: () => crypto.randomUUID(),
   };
 }
@@ -55,10 +55,7 @@ function createBrowserSystemUi(): SystemUi {
     requestReview: () => logCall('requestReview'),
     copyText: (text) => navigator.clipboard.writeText(text),
     shareText: (text) => logCall('shareText', text),
-    keepScreenOn: () => {
-      console.debug('Wake lock acquired');
-      return () => console.debug('Wake lock released');
-    },
-    hideSplashScreen: () => console.debug('Splash screen hidden'),
+    keepScreenOn: () => () => undefined,
+    hideSplashScreen: () => undefined,
   };
 }

@@ -23,6 +23,8 @@ function createPhoneProject(platform) {
 /** `.test.ts` files run once on Node; `.test.tsx` files run under both phone presets. */
 module.exports = {
   testTimeout: 30_000,
+  // A worker with a larger heap can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       displayName: 'node',
